@@ -1,0 +1,34 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { DELIVERY_PROJECT_ID, HOST, PROJECT_ID } from './project.js';
+
+// The Admin SDK on the emulators. It reads their addresses from the environment, as do the commands started from here.
+const connectAdmin = (ports) => {
+  Object.assign(process.env, {
+    FIRESTORE_EMULATOR_HOST: `${HOST}:${ports.firestore}`,
+    FIREBASE_AUTH_EMULATOR_HOST: `${HOST}:${ports.auth}`,
+    METADATA_SERVER_DETECTION: 'none',
+  });
+  const app = initializeApp({ projectId: PROJECT_ID }, 'emulators');
+  const deliveryApp = initializeApp({ projectId: DELIVERY_PROJECT_ID }, 'emulator-deliveries');
+  const switchTriggers = (action) => fetch(`http://${HOST}:${ports.hub}/functions/${action}`, { method: 'PUT' });
+
+  return {
+    auth: getAuth(app),
+    db: getFirestore(app),
+    deliveries: getFirestore(deliveryApp),
+
+    // For bulk writes, where the emulator would spend minutes on a trigger per document.
+    withoutTriggers: async (work) => {
+      await switchTriggers('disableBackgroundTriggers');
+      try {
+        return await work();
+      } finally {
+        await switchTriggers('enableBackgroundTriggers');
+      }
+    },
+  };
+};
+
+export default connectAdmin;

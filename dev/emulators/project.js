@@ -1,0 +1,24 @@
+export const PROJECT_ID = 'demo-seenroom';
+export const HOST = '127.0.0.1';
+
+// Local mail and pushes land in a project of their own, so the app's database holds only what production's would.
+export const DELIVERY_PROJECT_ID = 'demo-seenroom-delivery';
+export const MAILBOX = 'mailbox';
+export const PUSHES = 'pushes';
+
+const BASE_PORTS = {
+  preview: 5173,
+  auth: 9099,
+  firestore: 8080,
+  firestoreWebsocket: 9150,
+  functions: 5001,
+  hub: 4400,
+  logging: 4500,
+  eventarc: 9299,
+  tasks: 9499,
+};
+
+// Shifting every port by one offset lets the tests run beside `npm run dev`.
+export const portsAt = (offset) => Object.fromEntries(
+  Object.entries(BASE_PORTS).map(([name, port]) => [name, port + offset]),
+);

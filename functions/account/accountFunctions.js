@@ -1,0 +1,3 @@
+const accountFunctions = () => ({});
+
+export default accountFunctions;

@@ -1,0 +1,3 @@
+const diagnosticFunctions = () => ({});
+
+export default diagnosticFunctions;

@@ -1,0 +1,3 @@
+const notificationFunctions = () => ({});
+
+export default notificationFunctions;

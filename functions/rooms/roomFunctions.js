@@ -1,0 +1,3 @@
+const roomFunctions = () => ({});
+
+export default roomFunctions;

@@ -1,0 +1,3 @@
+const safetyFunctions = () => ({});
+
+export default safetyFunctions;

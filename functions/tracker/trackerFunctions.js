@@ -1,0 +1,3 @@
+const trackerFunctions = () => ({});
+
+export default trackerFunctions;

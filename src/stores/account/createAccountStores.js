@@ -1,0 +1,3 @@
+const createAccountStores = () => ({});
+
+export default createAccountStores;

@@ -1,0 +1,3 @@
+const createCatalogueStores = () => ({});
+
+export default createCatalogueStores;

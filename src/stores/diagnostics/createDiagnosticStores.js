@@ -1,0 +1,3 @@
+const createDiagnosticStores = () => ({});
+
+export default createDiagnosticStores;

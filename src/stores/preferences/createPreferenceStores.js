@@ -1,0 +1,3 @@
+const createPreferenceStores = () => ({});
+
+export default createPreferenceStores;

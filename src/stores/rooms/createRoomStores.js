@@ -1,0 +1,3 @@
+const createRoomStores = () => ({});
+
+export default createRoomStores;

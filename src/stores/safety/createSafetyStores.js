@@ -1,0 +1,3 @@
+const createSafetyStores = () => ({});
+
+export default createSafetyStores;

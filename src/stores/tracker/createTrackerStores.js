@@ -1,0 +1,3 @@
+const createTrackerStores = () => ({});
+
+export default createTrackerStores;
