@@ -1,6 +1,6 @@
 import { joinIds } from './ids.js';
 
-// Where the documents that both the app and the server use are kept.
+// Where documents are kept, for the app, the Functions and the operator's commands alike.
 const paths = {
   user: (userId) => `users/${userId}`,
   handle: (handle) => `handles/${handle.toLowerCase()}`,
@@ -23,6 +23,12 @@ const paths = {
   settings: (userId) => `settings/${userId}`,
   device: (userId, installationId) => `devices/${joinIds(userId, installationId)}`,
   notice: (noticeId) => `notices/${noticeId}`,
+  case: (caseId) => `cases/${caseId}`,
+  decision: (decisionId) => `decisions/${decisionId}`,
+  standing: (standingId) => `standings/${standingId}`,
+  erasedText: (episodeId, messageId) => `erasedTexts/${joinIds(episodeId, messageId)}`,
+  markBatches: (userId) => `users/${userId}/markBatches`,
+  deletion: (userId) => `deletions/${userId}`,
 };
 
 export default paths;

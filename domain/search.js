@@ -46,19 +46,30 @@ export const parseQuery = (text) => {
   return { words, phrase, exactKey: `=${phrase}`, phraseKey: keyFor(phrase), wordKey: keyFor(longestWord) };
 };
 
+// The phone ranks its whole saved catalogue on each keystroke, so a show's forms are worked out once.
+const knownForms = new WeakMap();
+
+const formsOf = (show) => {
+  if (!knownForms.has(show)) {
+    const titles = spellingsOf(show.title).map((words) => words.join(''));
+    knownForms.set(show, { titles, exactKeys: exactKeysOf(show), phrases: phrasesOf(show) });
+  }
+  return knownForms.get(show);
+};
+
 // From the best kind of match to the weakest.
 const MATCHES = [
-  (show, query) => spellingsOf(show.title).some((words) => words.join('') === query.phrase),
-  (show, query) => exactKeysOf(show).includes(query.exactKey),
-  (show, query) => phrasesOf(show).some((phrase) => phrase.startsWith(query.phrase)),
-  (show, query) => query.words.every((word) => phrasesOf(show).some((phrase) => phrase.startsWith(word))),
+  ({ titles }, query) => titles.includes(query.phrase),
+  ({ exactKeys }, query) => exactKeys.includes(query.exactKey),
+  ({ phrases }, query) => phrases.some((phrase) => phrase.startsWith(query.phrase)),
+  ({ phrases }, query) => query.words.every((word) => phrases.some((phrase) => phrase.startsWith(word))),
 ];
 
-export const byPopularity = (a, b) => b.rank - a.rank || a.title.localeCompare(b.title);
+const byPopularity = (a, b) => b.rank - a.rank || a.title.localeCompare(b.title);
 
 // The shows that match, an exact title first and then the popular ones.
 export const rankMatches = (shows, query) => (query.phrase === '' ? [] : shows)
-  .map((show) => ({ show, match: MATCHES.findIndex((matches) => matches(show, query)) }))
+  .map((show) => ({ show, match: MATCHES.findIndex((matches) => matches(formsOf(show), query)) }))
   .filter(({ match }) => match >= 0)
   .sort((a, b) => a.match - b.match || byPopularity(a.show, b.show))
   .map(({ show }) => show);

@@ -5,7 +5,9 @@ import { db } from './admin.js';
 // The app shows `message` to the viewer as it stands, and branches on `reason`.
 export const refusal = (code, message, reason = code) => new HttpsError(code, message, { reason, message });
 
-const parseArguments = (schema, data) => {
+export const noProfile = () => refusal('permission-denied', 'This account has no profile.', 'no-profile');
+
+export const parseArguments = (schema, data) => {
   const parsed = schema.safeParse(data);
   if (!parsed.success) {
     const [{ path, message }] = parsed.error.issues;
@@ -31,7 +33,7 @@ export const signedInCallable = (options, handler) => callable(options, (data, r
 export const memberCallable = (options, handler) => signedInCallable(options, async (data, { uid, token }) => {
   const profile = await db.doc(paths.user(uid)).get();
   if (!profile.exists) {
-    throw refusal('permission-denied', 'This account has no profile.', 'no-profile');
+    throw noProfile();
   }
   return handler(data, { uid, token, profile: profile.data() });
 });
