@@ -5,6 +5,7 @@ export const CODE_MINUTES = 10;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_HANDLE_LENGTH = 20;
 export const DELETED_AUTHOR = 'deleted user';
+export const ACCOUNT_DELETED = 'Your account has been deleted.';
 
 const NOT_AN_ADDRESS = 'Enter an e-mail address, like you@example.com.';
 

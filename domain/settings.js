@@ -1,5 +1,5 @@
 import { DAY, HOUR, WEEK } from './durations.js';
-import { joinIds } from './ids.js';
+import { roomKey } from './ids.js';
 
 export const MAX_MUTED_ROOMS = 500;
 export const UNTIL_RESUMED = Date.UTC(9999, 0, 1);
@@ -25,14 +25,6 @@ export const PAUSES = [
 export const pauseEnd = (length, now) => Math.min(now + length, UNTIL_RESUMED);
 
 export const isPaused = ({ pauseUntil }, now) => pauseUntil !== null && pauseUntil > now;
-
-// A muted room is listed with its show, so that Settings can name it from the saved guide.
-export const roomKey = ({ showId, episodeId }) => joinIds(showId, episodeId);
-
-export const roomOfKey = (key) => {
-  const [showId, episodeId] = key.split('_');
-  return { showId, episodeId };
-};
 
 export const isMuted = ({ mutedRooms }, room) => mutedRooms.includes(roomKey(room));
 

@@ -1,19 +1,20 @@
-import { onAuthStateChanged, signOut } from 'firebase/auth';
-import { doc, onSnapshot } from 'firebase/firestore';
+import { onIdTokenChanged, signOut } from 'firebase/auth';
+import { doc } from 'firebase/firestore';
 import paths from '../../domain/paths.js';
-import { toFailure } from './requests.js';
-import toRecord from './toRecord.js';
+import { watchRecord, watchSnapshots } from './records.js';
+
+const toUser = (user) => user && { uid: user.uid, email: user.email, emailVerified: user.emailVerified };
 
 const createSessionService = ({ auth, db }) => ({
-  watchUser: (listener) => onAuthStateChanged(auth, (user) => listener(user && { uid: user.uid, email: user.email })),
+  // Unlike `onAuthStateChanged`, this also speaks when the same user confirms their address.
+  watchUser: (listener) => onIdTokenChanged(auth, (user) => listener(toUser(user))),
 
-  // Only the server can say that a profile is missing, so answers from the empty cache are passed over.
-  watchProfile: (uid, listener, onError) => onSnapshot(
-    doc(db, paths.user(uid)),
-    { includeMetadataChanges: true },
-    (snapshot) => snapshot.metadata.fromCache || listener(toRecord(snapshot)),
-    (error) => onError(toFailure(error)),
-  ),
+  watchProfile: (uid, listener) => watchRecord(doc(db, paths.user(uid)), listener),
+
+  // Shares the profile's listener, which is the one that every signed-in person always has.
+  watchSync: (uid, listener) => watchSnapshots(doc(db, paths.user(uid)), ({ metadata }) => {
+    listener(!metadata.fromCache);
+  }),
 
   signOut: () => signOut(auth),
 });

@@ -1,3 +1,4 @@
+import { runTransaction } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import { SECOND } from '../../domain/durations.js';
 import { Outage, Refusal } from '../utils/failures.js';
@@ -19,12 +20,19 @@ export const answerOf = (request) => withDeadline(request).catch((error) => {
   throw toFailure(error);
 });
 
+// Every write is a transaction with one attempt. A plain write would wait out an outage and land whenever it ended.
+export const commit = (db, write) => answerOf(
+  runTransaction(db, async (transaction) => write(transaction), { maxAttempts: 1 }),
+);
+
 // Our Functions give every refusal a reason, so an error without one came from the way there.
+// So does `unauthenticated`: when the SDK cannot refresh the token, it sends the call without one.
 export const callFunction = async (functions, name, data = {}, timeout = CALL_DEADLINE_MS) => {
   try {
     const answer = await withDeadline(httpsCallable(functions, name, { timeout })(data), timeout);
     return answer.data;
   } catch (error) {
-    throw error.details?.reason ? new Refusal(error.details.reason, error.details.message) : new Outage(error);
+    const { reason, message } = error.details ?? {};
+    throw reason && reason !== 'unauthenticated' ? new Refusal(reason, message) : new Outage(error);
   }
 };

@@ -1,7 +1,7 @@
 import { SECOND } from '../../domain/durations.js';
 import { Outage } from './failures.js';
 
-export const DEADLINE_MS = 12 * SECOND;
+const DEADLINE_MS = 10 * SECOND;
 
 // A connection that hangs never fails by itself, so silence past the deadline counts as an outage.
 const withDeadline = (promise, ms = DEADLINE_MS) => new Promise((resolve, reject) => {

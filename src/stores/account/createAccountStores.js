@@ -1,3 +1,0 @@
-const createAccountStores = () => ({});
-
-export default createAccountStores;

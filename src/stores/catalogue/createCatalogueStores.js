@@ -1,3 +1,0 @@
-const createCatalogueStores = () => ({});
-
-export default createCatalogueStores;

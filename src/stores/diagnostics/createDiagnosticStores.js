@@ -1,3 +1,0 @@
-const createDiagnosticStores = () => ({});
-
-export default createDiagnosticStores;

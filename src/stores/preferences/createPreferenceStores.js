@@ -1,3 +1,0 @@
-const createPreferenceStores = () => ({});
-
-export default createPreferenceStores;

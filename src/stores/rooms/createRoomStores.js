@@ -1,3 +1,0 @@
-const createRoomStores = () => ({});
-
-export default createRoomStores;

@@ -1,3 +1,0 @@
-const createSafetyStores = () => ({});
-
-export default createSafetyStores;

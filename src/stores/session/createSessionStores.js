@@ -1,5 +1,0 @@
-import createSessionStore from './createSessionStore.js';
-
-const createSessionStores = (context) => ({ session: createSessionStore(context) });
-
-export default createSessionStores;

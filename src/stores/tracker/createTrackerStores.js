@@ -1,3 +1,0 @@
-const createTrackerStores = () => ({});
-
-export default createTrackerStores;

@@ -1,0 +1,3 @@
+const keyBy = (items, field) => Object.fromEntries(items.map((item) => [item[field], item]));
+
+export default keyBy;
