@@ -1,23 +1,19 @@
 import createConnectionStore from './createConnectionStore.js';
+import createCrashStore from './createCrashStore.js';
 import createLifetime from './createLifetime.js';
 import createToastStore from './createToastStore.js';
-import createDiagnosticStores from './diagnostics/createDiagnosticStores.js';
-import createSessionStores from './session/createSessionStores.js';
+import createSessionStore from './session/createSessionStore.js';
 
-// The stores that live as long as the app. Those of the signed-in member hang from `session`.
+// The stores that live as long as the app. Those of whoever is using it hang from `session`.
 const createAppStores = ({ firebase, platform }) => {
   const { onClose, close } = createLifetime();
   const context = { firebase, platform, onClose };
-  const shared = { connection: createConnectionStore(context), toasts: createToastStore() };
-
-  return {
-    stores: {
-      ...shared,
-      ...createDiagnosticStores({ ...context, ...shared }),
-      ...createSessionStores({ ...context, ...shared }),
-    },
-    close,
+  const shared = {
+    connection: createConnectionStore(context),
+    crashes: createCrashStore(context),
+    toasts: createToastStore(),
   };
+  return { stores: { ...shared, session: createSessionStore({ ...context, ...shared }) }, close };
 };
 
 export default createAppStores;

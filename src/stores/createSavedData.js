@@ -1,21 +1,17 @@
 import log from '../utils/log.js';
 
 const FORMAT = 1;
+const ACCOUNTS = 'account/';
 
 // One account's share of the phone's storage: named JSON values, each stamped with the format's version.
-const createSavedData = (storage, uid) => {
-  const prefix = `account/${uid}/`;
+const createSavedData = (storage, accountId) => {
+  const prefix = `${ACCOUNTS}${accountId}/`;
+  const keysFrom = (start) => storage.keys().filter((key) => key.startsWith(start));
   let writable = true;
 
-  const names = (start = '') => storage.keys()
-    .filter((key) => key.startsWith(prefix + start))
-    .map((key) => key.slice(prefix.length));
-
-  const remove = (name) => storage.remove(prefix + name);
-
   return {
-    names,
-    remove,
+    // What follows `start` in each saved name that begins with it.
+    namesAfter: (start) => keysFrom(prefix + start).map((key) => key.slice((prefix + start).length)),
 
     // Undefined where nothing is saved, or what is saved does not pass the zod `schema`.
     read: (name, schema) => {
@@ -37,11 +33,16 @@ const createSavedData = (storage, uid) => {
       }
     },
 
+    remove: (name) => storage.remove(prefix + name),
+
     // Final, so that an answer which arrives after sign-out saves nothing.
-    erase: () => {
+    seal: () => {
       writable = false;
-      names().forEach(remove);
     },
+
+    eraseOtherAccounts: () => keysFrom(ACCOUNTS)
+      .filter((key) => !key.startsWith(prefix))
+      .forEach((key) => storage.remove(key)),
   };
 };
 

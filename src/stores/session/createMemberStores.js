@@ -1,29 +1,41 @@
-import createAccountStores from './account/createAccountStores.js';
-import createCatalogueStores from './catalogue/createCatalogueStores.js';
-import createLifetime from './createLifetime.js';
-import createPreferenceStores from './preferences/createPreferenceStores.js';
-import createRoomStores from './rooms/createRoomStores.js';
-import createSafetyStores from './safety/createSafetyStores.js';
-import createTrackerStores from './tracker/createTrackerStores.js';
+import createMemberServices from '../../services/createMemberServices.js';
+import createAccountStore from '../account/createAccountStore.js';
+import createSettingsStore from '../account/createSettingsStore.js';
+import createCatalogueStore from '../catalogue/createCatalogueStore.js';
+import createSearchStore from '../catalogue/createSearchStore.js';
+import createPushStore from '../notifications/createPushStore.js';
+import createReplyStore from '../notifications/createReplyStore.js';
+import createActivityStore from '../rooms/createActivityStore.js';
+import createRoomsStore from '../rooms/createRoomsStore.js';
+import createBlockStore from '../safety/createBlockStore.js';
+import createModerationStore from '../safety/createModerationStore.js';
+import createWarningStore from '../safety/createWarningStore.js';
+import createTrackerStore from '../tracker/createTrackerStore.js';
 
-// Each group is handed the stores of the groups before it.
-const GROUPS = [
-  createCatalogueStores,
-  createTrackerStores,
-  createSafetyStores,
-  createPreferenceStores,
-  createRoomStores,
-  createAccountStores,
-];
+// Each store is handed the ones before it.
+const FACTORIES = {
+  tracker: createTrackerStore,
+  catalogue: createCatalogueStore,
+  search: createSearchStore,
+  blocks: createBlockStore,
+  warnings: createWarningStore,
+  moderation: createModerationStore,
+  settings: createSettingsStore,
+  push: createPushStore,
+  activity: createActivityStore,
+  rooms: createRoomsStore,
+  replies: createReplyStore,
+  account: createAccountStore,
+};
 
 // Made anew for each member who signs in, so nothing in memory passes from one account to the next.
 const createMemberStores = (context) => {
-  const { onClose, close } = createLifetime();
+  const services = createMemberServices(context.firebase, context.uid);
   const stores = {};
-  for (const createGroup of GROUPS) {
-    Object.assign(stores, createGroup({ ...context, ...stores, onClose }));
+  for (const [name, create] of Object.entries(FACTORIES)) {
+    stores[name] = create({ ...context, ...stores, services });
   }
-  return { stores, close };
+  return stores;
 };
 
 export default createMemberStores;

@@ -1,59 +1,89 @@
-import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { ACCOUNT_DELETED } from '../../../domain/account.js';
 import createSessionService from '../../services/createSessionService.js';
-import log from '../../utils/log.js';
 import createLifetime from '../createLifetime.js';
-import createMemberStores from '../createMemberStores.js';
 import createSavedData from '../createSavedData.js';
+import createMemberStores from './createMemberStores.js';
+import createSignInStore from './createSignInStore.js';
+import { PROFILE, readSavedProfile, saveProfile } from './savedProfile.js';
 
-const PROFILE = z.object({
-  id: z.string(),
-  handle: z.string(),
-  role: z.enum(['viewer', 'moderator']),
-  status: z.enum(['active', 'warned', 'suspended']),
-  suspendedUntil: z.number().nullable().default(null),
-});
-const NOBODY = { stage: 'signedOut', user: null, profile: null, memberStores: null };
+// Whoever holds the phone before signing in.
+const VISITOR = 'visitor';
 
-// `stage` runs from `starting` to `signedOut`, `joining` (signed in, no profile yet) or `member`.
-const createSessionStore = (context) => {
-  const service = createSessionService(context.firebase);
+// `stage` is `starting`, `signedOut`, `joining` (signed in, with no profile yet) or `member`.
+// `stores` are those of the stage, and `farewell` says why the last session ended, if the viewer should know.
+const createSessionStore = (app) => {
+  const service = createSessionService(app.firebase);
+  const { noteSync } = app.connection.getState();
   const visit = createLifetime();
-  let saved = null;
+  let accountId = null;
 
-  const session = createStore(() => ({ ...NOBODY, stage: 'starting', signOut: service.signOut }));
+  const session = createStore((set) => ({
+    stage: 'starting',
+    stores: {},
+    user: null,
+    profile: null,
+    farewell: null,
 
-  const admit = (profile) => {
-    saved.write('profile', profile);
+    signOut: (farewell = null) => {
+      visit.close();
+      set({ farewell });
+      return service.signOut();
+    },
+  }));
+
+  const admit = (context, profile) => {
+    saveProfile(context.saved, profile);
     session.setState({ profile });
-    if (!session.getState().memberStores) {
-      const member = createMemberStores({ ...context, session, saved, uid: profile.id });
-      visit.onClose(member.close);
-      session.setState({ stage: 'member', memberStores: member.stores });
+    if (session.getState().stage !== 'member') {
+      session.setState({ stage: 'member', stores: createMemberStores({ ...context, uid: profile.id }) });
     }
   };
 
-  const followUser = (user) => {
+  const followProfile = (context, profile) => {
+    const { stage, signOut } = session.getState();
+    if (profile) {
+      admit(context, PROFILE.parse(profile));
+    } else if (stage === 'member') {
+      signOut(ACCOUNT_DELETED);
+    } else if (stage === 'starting') {
+      session.setState({ stage: 'joining', stores: { signIn: createSignInStore(context) } });
+    }
+  };
+
+  const beginVisit = (user) => {
     visit.close();
-    saved?.erase();
-    saved = user && createSavedData(context.platform.storage, user.uid);
-    session.setState({ ...NOBODY, user, stage: user ? 'starting' : 'signedOut' });
+    const saved = createSavedData(app.platform.storage, accountId);
+    const context = { ...app, session, saved, onClose: visit.onClose };
+    saved.eraseOtherAccounts();
+    visit.onClose(saved.seal);
+    visit.onClose(app.toasts.getState().dismiss);
     if (!user) {
+      app.platform.pushChannel.clearShown();
+      session.setState({ stage: 'signedOut', stores: { signIn: createSignInStore(context) }, user, profile: null });
       return;
     }
-    const savedProfile = saved.read('profile', PROFILE);
+
+    session.setState({ stage: 'starting', stores: {}, user, profile: null, farewell: null });
+    noteSync(false);
+    visit.onClose(() => noteSync(true));
+    visit.onClose(service.watchSync(user.uid, noteSync));
+    visit.onClose(service.watchProfile(user.uid, (profile) => followProfile(context, profile)));
+    const savedProfile = readSavedProfile(saved);
     if (savedProfile) {
-      admit(savedProfile);
+      admit(context, savedProfile);
     }
-    visit.onClose(service.watchProfile(
-      user.uid,
-      (profile) => (profile ? admit(PROFILE.parse(profile)) : session.setState({ stage: 'joining' })),
-      (error) => log.warn(`The profile stopped updating: ${error.name}`),
-    ));
   };
 
-  context.onClose(visit.close);
-  context.onClose(service.watchUser(followUser));
+  app.onClose(visit.close);
+  app.onClose(service.watchUser((user) => {
+    if ((user?.uid ?? VISITOR) === accountId) {
+      session.setState({ user });
+    } else {
+      accountId = user?.uid ?? VISITOR;
+      beginVisit(user);
+    }
+  }));
   return session;
 };
 

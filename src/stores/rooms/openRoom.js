@@ -1,0 +1,74 @@
+import { createStore } from 'zustand/vanilla';
+import { failureText } from '../../utils/failures.js';
+import createLifetime from '../createLifetime.js';
+import createChime from './createChime.js';
+import createQuotes from './createQuotes.js';
+import createReactions from './createReactions.js';
+import createTimeline, { PAGE } from './createTimeline.js';
+
+// The newest page, with the messages that it quotes and the reactions that its counts depend on.
+const copyOf = ({ timeline, quotes, reactions }) => {
+  const { messages: loaded } = timeline.getState();
+  const { reactors, userIds, knownFrom } = reactions.getState();
+  const messages = loaded.slice(-PAGE);
+  const quoted = new Set(messages.map(({ replyToId }) => replyToId));
+  const parents = [...Object.values(quotes.getState().parents), ...loaded.slice(0, -PAGE)]
+    .filter(({ id }) => quoted.has(id));
+  return { messages, parents, reactions: { reactors, userIds, knownFrom } };
+};
+
+// The live stores of one room that the viewer is in. Closing it stops its listeners and empties it of text.
+const openRoom = (member, room, { savedRooms, composer }) => {
+  const { services, tracker, blocks } = member;
+  const { onClose, close } = createLifetime();
+  const copy = savedRooms.readCopy(room);
+  const health = createStore(() => ({ failure: null, closed: false }));
+
+  const onFailure = (failure) => {
+    if (failure.reason === 'permission-denied') {
+      tracker.getState().noteLocked(room);
+    } else {
+      health.setState({ failure: failureText(failure) });
+    }
+  };
+
+  const context = { ...member, episodeId: room.episodeId, composer, onFailure, onClose };
+  const timeline = createTimeline({ ...context, savedMessages: copy.messages, onArrival: createChime(member) });
+  const quotes = createQuotes({ ...context, timeline, savedParents: copy.parents });
+  const reactions = createReactions({ ...context, timeline, savedReactions: copy.reactions });
+  const stores = { timeline, quotes, reactions };
+
+  const saveCopy = () => {
+    const { heard, hasNewer } = timeline.getState();
+    if (heard && !hasNewer) {
+      savedRooms.writeCopy(room, copyOf(stores), blocks.getState().blocked);
+    }
+  };
+
+  composer.getState().dropAccepted();
+  Object.values(stores).forEach((store) => onClose(store.subscribe(saveCopy)));
+  onClose(timeline.subscribe(({ messages }) => composer.getState().settle(messages)));
+  onClose(member.activity.getState().watch(room.episodeId));
+  onClose(() => health.setState({ closed: true }));
+
+  return {
+    ...room,
+    ...stores,
+    composer,
+    health,
+    close,
+    erase: services.posting.erase,
+
+    // Brings a message into the timeline, however far back it lies.
+    reach: async (messageId) => {
+      const { heard, messages } = timeline.getState();
+      const isLoaded = heard && messages.some(({ id }) => id === messageId);
+      const message = !isLoaded && await services.rooms.readMessage({ ...room, messageId });
+      if (message && !health.getState().closed) {
+        timeline.getState().goTo(message);
+      }
+    },
+  };
+};
+
+export default openRoom;

@@ -1,0 +1,48 @@
+import { createStore } from 'zustand/vanilla';
+import { onResume } from '../createConnectionStore.js';
+import createFeed from '../createFeed.js';
+
+const QUEUE_PAGE = 30;
+const DETAIL_PAGE = 20;
+
+const createModerationStore = ({ services: { moderation: service }, session, connection, onClose }) => {
+  const store = createStore(() => ({
+    isModerator: false,
+
+    fileReport: service.fileReport,
+
+    countCases: service.countCases,
+    decide: ({ id, decisionId }, verdict) => service.decide({ caseId: id, decisionId, ...verdict }),
+    reverse: ({ id }, part) => service.reverse({ decisionId: id, part }),
+
+    queueFeed: () => createFeed(service.watchQueue, QUEUE_PAGE),
+    caseFeed: (caseId) => createFeed((_, ...handlers) => service.watchCase(caseId, ...handlers)),
+    standingFeed: (standingId) => createFeed((_, ...handlers) => service.watchStanding(standingId, ...handlers)),
+    reportFeed: (caseId) => createFeed(
+      (most, ...handlers) => service.watchReports({ caseId, most }, ...handlers),
+      DETAIL_PAGE,
+    ),
+    decisionFeed: (standingId) => createFeed(
+      (most, ...handlers) => service.watchDecisions({ standingId, most }, ...handlers),
+      DETAIL_PAGE,
+    ),
+  }));
+
+  const hasRole = () => session.getState().profile?.role === 'moderator';
+
+  // A demotion shows at once. A promotion waits for a token that carries the claim, since the server wants both.
+  const followRole = async () => {
+    if (!hasRole()) {
+      store.setState({ isModerator: false });
+    } else if (await service.hasModeratorClaim().catch(() => false)) {
+      store.setState({ isModerator: hasRole() });
+    }
+  };
+
+  followRole();
+  onClose(session.subscribe((now, before) => now.profile !== before.profile && followRole()));
+  onClose(onResume(connection, followRole));
+  return store;
+};
+
+export default createModerationStore;
