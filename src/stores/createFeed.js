@@ -14,7 +14,7 @@ const createFeed = (watch, pageSize = Infinity) => {
 
     start: () => {
       stopListening();
-      set({ failure: null, hasMore: false });
+      set({ failure: null });
       stopListening = watch(
         most,
         (value) => set({ value, hasMore: value?.length === most }),
@@ -25,7 +25,7 @@ const createFeed = (watch, pageSize = Infinity) => {
     stop: () => stopListening(),
 
     loadMore: () => {
-      if (get().hasMore) {
+      if (get().value?.length === most) {
         most += pageSize;
         get().start();
       }

@@ -1,18 +1,18 @@
 import { z } from 'zod';
-import keyBy from '../utils/keyBy.js';
+import mapBy from '../utils/mapBy.js';
 
 // The member's records in one collection as the server last confirmed them, saved on the phone and keyed by `key`.
 const createMirror = ({ saved, onClose }, { name, schema, key, watch, read, onChange }) => {
   const stored = saved.read(name, z.array(schema));
-  let records = keyBy(stored ?? [], key);
+  let records = mapBy(stored ?? [], key);
   let heard = false;
 
   const replace = (list) => {
-    records = keyBy(list, key);
+    records = mapBy(list, key);
     saved.write(name, list);
     onChange();
   };
-  const put = (id, record) => replace(Object.values({ ...records, [id]: record }).filter(Boolean));
+  const put = (id, record) => replace([...new Map(records).set(id, record).values()].filter(Boolean));
 
   onClose(watch((list) => {
     heard = true;

@@ -53,7 +53,7 @@ const createSettingsStore = (context) => {
     unsynced: outbox.changes().length,
     values: outbox.changes().reduce(
       (values, change) => ({ ...values, ...EFFECTS[change.kind](values, change) }),
-      { ...DEFAULT_SETTINGS, ...confirmed.records()[uid] },
+      { ...DEFAULT_SETTINGS, ...confirmed.records().get(uid) },
     ),
   });
 

@@ -1,14 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 import { IDS_PER_QUERY } from '../../../domain/ids.js';
 import inChunks from '../../../domain/inChunks.js';
-import keyBy from '../../utils/keyBy.js';
+import mapBy from '../../utils/mapBy.js';
 
 // The messages that replies quote from outside the loaded stretch. They are live too, so a quote follows hiding.
 const createQuotes = ({ services, episodeId, timeline, composer, savedParents, onFailure, onClose }) => {
-  const store = createStore(() => ({ parents: keyBy(savedParents, 'id') }));
+  const store = createStore(() => ({ parents: mapBy(savedParents, 'id') }));
   const asked = new Set();
 
-  const hear = (found) => store.setState(({ parents }) => ({ parents: { ...parents, ...keyBy(found, 'id') } }));
+  const hear = (found) => store.setState(({ parents }) => ({ parents: mapBy([...parents.values(), ...found], 'id') }));
 
   const lookUpMissing = ({ messages, heard }) => {
     if (!heard) {
@@ -24,7 +24,7 @@ const createQuotes = ({ services, episodeId, timeline, composer, savedParents, o
     }
   };
 
-  onClose(() => store.setState({ parents: {} }));
+  onClose(() => store.setState({ parents: new Map() }));
   onClose(timeline.subscribe((now, before) => now.messages !== before.messages && lookUpMissing(now)));
   return store;
 };

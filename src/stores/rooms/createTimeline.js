@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import mapBy from '../../utils/mapBy.js';
 import createLifetime from '../createLifetime.js';
 
 export const PAGE = 50;
@@ -18,7 +19,7 @@ const createTimeline = ({ services, episodeId, savedMessages, onArrival, onFailu
   let newestHeardAt = null;
 
   const show = (page, { replacing = false, ...state } = {}) => {
-    const byId = new Map([...(replacing ? [] : store.getState().messages), ...page].map((item) => [item.id, item]));
+    const byId = mapBy([...(replacing ? [] : store.getState().messages), ...page], 'id');
     const arrived = newestHeardAt === null ? [] : page.filter(({ createdAt }) => createdAt > newestHeardAt);
     newestHeardAt = Math.max(newestHeardAt ?? 0, page.at(-1)?.createdAt ?? 0);
     store.setState({ messages: [...byId.values()].sort(inOrder), heard: true, ...state });

@@ -12,7 +12,7 @@ const copyOf = ({ timeline, quotes, reactions }) => {
   const { reactors, userIds, knownFrom } = reactions.getState();
   const messages = loaded.slice(-PAGE);
   const quoted = new Set(messages.map(({ replyToId }) => replyToId));
-  const parents = [...Object.values(quotes.getState().parents), ...loaded.slice(0, -PAGE)]
+  const parents = [...quotes.getState().parents.values(), ...loaded.slice(0, -PAGE)]
     .filter(({ id }) => quoted.has(id));
   return { messages, parents, reactions: { reactors, userIds, knownFrom } };
 };

@@ -35,7 +35,7 @@ const createBlockStore = (context) => {
 
   const snapshot = () => {
     const blocked = new Map();
-    for (const { kind, blockedId, blockedHandle } of [...Object.values(confirmed.records()), ...outbox.changes()]) {
+    for (const { kind, blockedId, blockedHandle } of [...confirmed.records().values(), ...outbox.changes()]) {
       if (kind === 'unblock') {
         blocked.delete(blockedId);
       } else {

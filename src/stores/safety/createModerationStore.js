@@ -5,7 +5,9 @@ import createFeed from '../createFeed.js';
 const QUEUE_PAGE = 30;
 const DETAIL_PAGE = 20;
 
-const createModerationStore = ({ services: { moderation: service }, session, connection, onClose }) => {
+const createModerationStore = ({ services: { moderation: service }, session, connection, uid, onClose }) => {
+  let queue = null;
+
   const store = createStore(() => ({
     isModerator: false,
 
@@ -15,7 +17,13 @@ const createModerationStore = ({ services: { moderation: service }, session, con
     decide: ({ id, decisionId }, verdict) => service.decide({ caseId: id, decisionId, ...verdict }),
     reverse: ({ id }, part) => service.reverse({ decisionId: id, part }),
 
-    queueFeed: () => createFeed(service.watchQueue, QUEUE_PAGE),
+    queueFeed: () => {
+      queue = createFeed(service.watchQueue, QUEUE_PAGE);
+      return queue;
+    },
+    // The most urgent other case that this moderator may judge.
+    caseAfter: (caseId) => queue?.getState().value?.find((next) => next.id !== caseId && next.reportedUserId !== uid),
+
     caseFeed: (caseId) => createFeed((_, ...handlers) => service.watchCase(caseId, ...handlers)),
     standingFeed: (standingId) => createFeed((_, ...handlers) => service.watchStanding(standingId, ...handlers)),
     reportFeed: (caseId) => createFeed(

@@ -18,7 +18,7 @@ const createTrackerStore = (context) => {
   // A show is worked out again only if something of its own changed, so the other cards are not drawn again.
   const track = (showId) => {
     const changes = outbox.changes().filter((change) => change.showId === showId);
-    const records = [follows.records()[showId], progress.records()[showId]];
+    const records = [follows.records().get(showId), progress.records().get(showId)];
     const inputs = [...records, ...changes];
     if (!shallow(inputs, madeFrom.get(showId)?.inputs)) {
       madeFrom.set(showId, { inputs, tracked: trackShow(...records, changes) });
@@ -28,7 +28,8 @@ const createTrackerStore = (context) => {
 
   const snapshot = () => {
     const showIds = new Set([
-      ...Object.keys({ ...follows.records(), ...progress.records() }),
+      ...follows.records().keys(),
+      ...progress.records().keys(),
       ...outbox.changes().map(({ showId }) => showId),
     ]);
     return {
@@ -51,12 +52,13 @@ const createTrackerStore = (context) => {
   const follow = (showId) => request({ kind: 'follow', showId, episodeIds: [] });
   const unfollow = (showId) => request({ kind: 'unfollow', showId, episodeIds: [] });
 
-  // Marks one episode, or with several "this and earlier" up to the last of them. Returns its undo.
+  // Marks one episode, or with several "this and earlier" up to the last of them.
+  // Returns its undo, or null if there was nothing to mark.
   const mark = (showId, episodeIds) => {
     const { following, watched } = store.getState().shows[showId] ?? UNTRACKED;
     const newIds = episodeIds.filter((id) => !watched.has(id));
     if (newIds.length === 0) {
-      return () => {};
+      return null;
     }
     if (!following) {
       follow(showId);
@@ -76,7 +78,7 @@ const createTrackerStore = (context) => {
 
   // The server refused a room that `progress` still lists. It closes now, and opens again if the mark is back.
   const noteLocked = async ({ showId, episodeId }) => {
-    const record = progress.records()[showId];
+    const record = progress.records().get(showId);
     progress.put(showId, record && { ...record, watchedIds: record.watchedIds.filter((id) => id !== episodeId) });
     try {
       if (await context.services.tracker.readMark(episodeId)) {

@@ -60,7 +60,7 @@ const createTrackerSync = (context, onChange) => {
     }
     await progress.catchUp(showId);
     // Losing a race to another device that made the same change is no refusal.
-    const watched = progress.records()[showId]?.watchedIds.includes(episodeId) ?? false;
+    const watched = progress.records().get(showId)?.watchedIds.includes(episodeId) ?? false;
     if (failure && watched !== isMarking(change)) {
       throw failure;
     }

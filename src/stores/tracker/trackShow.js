@@ -40,6 +40,13 @@ const trackShow = (follow, progress, changes) => {
 
 export const UNTRACKED = trackShow(null, null, []);
 
+export const roomState = ({ open, watched }, episodeId) => {
+  if (open.has(episodeId)) {
+    return 'open';
+  }
+  return watched.has(episodeId) ? 'waiting' : 'locked';
+};
+
 export const isRoomOpen = ({ shows }, { showId, episodeId }) => shows[showId]?.open.has(episodeId) ?? false;
 
 export default trackShow;
