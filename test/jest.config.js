@@ -5,6 +5,7 @@ export default {
   testMatch: ['**/*.test.js'],
   testPathIgnorePatterns: ['/__tests__/'],
   testEnvironment: 'node',
+  verbose: false,
   testTimeout: 60_000,
   transform: {
     '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }],

@@ -6,6 +6,7 @@ import { DELIVERY_PROJECT_ID, HOST, PROJECT_ID } from './project.js';
 // The Admin SDK on the emulators. It reads their addresses from the environment, as do the commands started from here.
 const connectAdmin = (ports) => {
   Object.assign(process.env, {
+    GCLOUD_PROJECT: PROJECT_ID,
     FIRESTORE_EMULATOR_HOST: `${HOST}:${ports.firestore}`,
     FIREBASE_AUTH_EMULATOR_HOST: `${HOST}:${ports.auth}`,
     METADATA_SERVER_DETECTION: 'none',

@@ -6,16 +6,18 @@ export const DELIVERY_PROJECT_ID = 'demo-seenroom-delivery';
 export const MAILBOX = 'mailbox';
 export const PUSHES = 'pushes';
 
+export const LOCAL_HASH_KEY = { secrets: [], value: () => 'a key for the emulators only' };
+
 const BASE_PORTS = {
   preview: 5173,
   auth: 9099,
   firestore: 8080,
-  firestoreWebsocket: 9150,
   functions: 5001,
   hub: 4400,
-  logging: 4500,
-  eventarc: 9299,
-  tasks: 9499,
+  logging: 4401,
+  eventarc: 4402,
+  tasks: 4403,
+  firestoreWebsocket: 4404,
 };
 
 // Shifting every port by one offset lets the tests run beside `npm run dev`.

@@ -48,9 +48,10 @@ const stopWithThisProcess = (stop) => {
 };
 
 // Resolves once Auth, Firestore and Functions answer. With `dataDir`, their data is kept there between runs.
-const startEmulators = async ({ ports: { preview, ...ports }, dataDir }) => {
+const startEmulators = async ({ ports: { preview, ...ports }, dataDir, onStart }) => {
   requireEmulatorTools();
   await requireFreePorts(Object.values(ports));
+  onStart?.();
 
   // The CLI finds its running emulators through a file in TMPDIR, so each set needs a folder of its own.
   const workDir = path.resolve('.cache', `emulators-${ports.hub}`);

@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+// The project, and any emulator, are named by the environment.
 const app = initializeApp();
 
 export const auth = getAuth(app);

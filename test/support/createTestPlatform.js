@@ -3,13 +3,11 @@ import createLocalPushChannel from '../../dev/standIns/createLocalPushChannel.js
 import createSwitch from '../../dev/standIns/createSwitch.js';
 import randomId from '../../src/utils/randomId.js';
 import createMemoryStorage from './createMemoryStorage.js';
-import { closeLater } from './opened.js';
 
 // The parts of a phone that stores use, for plain Node.
 const createTestPlatform = () => {
   const installationId = randomId();
   const pushChannel = createLocalPushChannel({ installationId, ports: TEST_PORTS });
-  closeLater(pushChannel.close);
   const sound = {
     played: 0,
     play: () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import createAppStores from '../../src/stores/createAppStores.js';
+import relayPushes from '../../src/stores/notifications/relayPushes.js';
 import connectAs from './connectAs.js';
 import createTestPlatform from './createTestPlatform.js';
 import eventually from './eventually.js';
@@ -18,8 +19,10 @@ const launchApp = async (member, { platform = createTestPlatform(), ports } = {}
     remove: (key) => alive && platform.storage.remove(key),
   };
   const app = createAppStores({ firebase, platform: { ...platform, storage } });
+  const stopRelay = relayPushes(platform);
   const kill = closeLater(() => {
     alive = false;
+    stopRelay();
     app.close();
     return firebase.close();
   });
