@@ -258,9 +258,10 @@ service cloud.firestore {
         return after == before || (before == null && after == request.time);
       }
 
-      // Rules cannot loop, so the entries are checked as one text.
+      // Rules cannot loop, so the entries are checked as one text, where one with a space would pass for many.
       function isRoomList(rooms) {
         return rooms.size() <= 500
+          && rooms.join('').matches('[^ ]*')
           && rooms.concat(['']).join(' ').matches('([A-Za-z0-9-]{1,128}_[A-Za-z0-9-]{1,128} )*');
       }
 
@@ -289,6 +290,7 @@ service cloud.firestore {
         && hasOnly(['userId', 'installationId', 'pushToken', 'platform'])
         && isId(incoming().installationId)
         && incoming().pushToken is string
+        && incoming().pushToken != ''
         && incoming().pushToken.size() <= 4096
         && incoming().platform.matches('[a-z]{1,16}');
     }
