@@ -12,5 +12,5 @@ export default {
   },
   globalSetup: '<rootDir>/test/support/jest/startEmulators.js',
   globalTeardown: '<rootDir>/test/support/jest/stopEmulators.js',
-  setupFilesAfterEnv: ['<rootDir>/test/support/jest/closeAfterTests.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/jest/prepareFile.js'],
 };

@@ -13,22 +13,16 @@ const connectAdmin = (ports) => {
   });
   const app = initializeApp({ projectId: PROJECT_ID }, 'emulators');
   const deliveryApp = initializeApp({ projectId: DELIVERY_PROJECT_ID }, 'emulator-deliveries');
-  const switchTriggers = (action) => fetch(`http://${HOST}:${ports.hub}/functions/${action}`, { method: 'PUT' });
 
   return {
     auth: getAuth(app),
     db: getFirestore(app),
     deliveries: getFirestore(deliveryApp),
 
-    // For bulk writes, where the emulator would spend minutes on a trigger per document.
-    withoutTriggers: async (work) => {
-      await switchTriggers('disableBackgroundTriggers');
-      try {
-        return await work();
-      } finally {
-        await switchTriggers('enableBackgroundTriggers');
-      }
-    },
+    // Off is for bulk writes, where the emulator would spend minutes on a trigger per document.
+    switchTriggers: (on) => (
+      fetch(`http://${HOST}:${ports.hub}/functions/${on ? 'enable' : 'disable'}BackgroundTriggers`, { method: 'PUT' })
+    ),
   };
 };
 

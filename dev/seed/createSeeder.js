@@ -1,20 +1,26 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import paths from '../../domain/paths.js';
 import commitInBatches from '../../functions/shared/commitInBatches.js';
 import randomId from '../../src/utils/randomId.js';
 import seedShow from './seedShow.js';
 
+const atMicrosecond = (time) => new Timestamp(Math.floor(time / 1e6), (time % 1e6) * 1000);
+
+const newHandle = () => `viewer_${randomId().slice(0, 8)}`;
+
+// Someone who can sign in, and has no profile.
+const seedCredential = async (auth, { email = `${randomId()}@example.com`, password = randomId(), ...fields } = {}) => {
+  const { uid } = await auth.createUser({ email, password, emailVerified: true, ...fields });
+  return { uid, email, password };
+};
+
 // Writes invented data straight into the emulators, in the shapes that the app and the server write.
 // Whatever a caller leaves out gets a fresh value, so tests never meet each other's data.
 const createSeeder = ({ auth, db }) => ({
-  member: async ({
-    handle = `viewer_${randomId().slice(0, 8)}`,
-    email = `${handle.toLowerCase()}@example.com`,
-    password = 'a long test password',
-    role = 'viewer',
-    ...profile
-  } = {}) => {
-    const { uid } = await auth.createUser({ email, password, emailVerified: true });
+  credential: (fields) => seedCredential(auth, fields),
+
+  member: async ({ handle = newHandle(), email, password, role = 'viewer', ...profile } = {}) => {
+    const { uid, ...login } = await seedCredential(auth, { email, password });
     if (role === 'moderator') {
       await auth.setCustomUserClaims(uid, { role });
     }
@@ -30,7 +36,7 @@ const createSeeder = ({ auth, db }) => ({
         ...profile,
       })
       .commit();
-    return { uid, handle, email, password };
+    return { ...login, uid, handle };
   },
 
   show: (show) => seedShow(db, show),
@@ -51,7 +57,8 @@ const createSeeder = ({ auth, db }) => ({
 
   // Each post is `{ author, text }` and any other field of a message. Returns them with their ids, oldest first.
   messages: async ({ id: episodeId }, posts) => {
-    const start = Date.now() - posts.length;
+    // A microsecond apart, so that even a long list is later than all before it and earlier than all after.
+    const start = Date.now() * 1000;
     const messages = posts.map(({ author, ...fields }, index) => ({
       id: randomId(),
       episodeId,
@@ -62,7 +69,7 @@ const createSeeder = ({ auth, db }) => ({
       slot: '0',
       hidden: false,
       flagged: false,
-      createdAt: new Date(start + index),
+      createdAt: atMicrosecond(start + index),
       ...fields,
     }));
     await commitInBatches(db, messages, (batch, { id, ...message }) => (
@@ -70,6 +77,16 @@ const createSeeder = ({ auth, db }) => ({
     ));
     return messages;
   },
+
+  blocks: ({ uid: blockerId }, people) => commitInBatches(db, people, (batch, { uid, handle }) => batch.set(
+    db.doc(paths.block(blockerId, uid)),
+    { blockerId, blockedId: uid, blockedHandle: handle, createdAt: FieldValue.serverTimestamp() },
+  )),
+
+  settings: ({ uid: userId }, fields) => db.doc(paths.settings(userId)).set({ userId, ...fields }, { merge: true }),
+
+  device: ({ uid: userId }, installationId = randomId()) => db.doc(paths.device(userId, installationId))
+    .set({ userId, installationId, pushToken: `local-${installationId}`, platform: 'android' }),
 
   // Each reaction is `{ member, message, emoji }`.
   reactions: (reactions) => commitInBatches(db, reactions, (batch, { member, message, emoji }) => {

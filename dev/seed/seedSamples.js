@@ -72,7 +72,9 @@ const seedEverything = async (admin) => {
 // Does nothing where the samples are already there.
 const seedSamples = async (admin) => {
   if (!(await admin.db.doc(paths.handle(LOGINS[0].handle)).get()).exists) {
-    await admin.withoutTriggers(() => seedEverything(admin));
+    await admin.switchTriggers(false);
+    await seedEverything(admin);
+    await admin.switchTriggers(true);
   }
 };
 

@@ -14,7 +14,7 @@ export const EXPORT_LIMIT = 'exports';
 // With its encoding, this still fits the 25 MB that mail servers commonly take.
 const MAX_MEGABYTES = 15;
 
-const asJson = (data) => JSON.stringify(data, (_, value) => (value instanceof Timestamp ? value.toDate() : value), 2);
+const readableTimes = (_, value) => (value instanceof Timestamp ? value.toDate().toISOString() : value);
 
 const readNames = async (showIds) => {
   const shows = await Promise.all([...new Set(showIds)].map(
@@ -53,7 +53,8 @@ const emailData = async ({ mailer }, { uid, profile: { handle, birthDate, create
     [{ name: EXPORT_LIMIT, subject: uid, most: 1, per: DAY }],
     'Your data was already sent in the last 24 hours.',
   );
-  const content = asJson({ profile: { handle, email, birthDate, createdAt }, ...await collectData(uid) });
+  const data = { profile: { handle, email, birthDate, createdAt }, ...await collectData(uid) };
+  const content = JSON.stringify(data, readableTimes, 2);
   if (Buffer.byteLength(content) > MAX_MEGABYTES * 2 ** 20) {
     throw refusal('out-of-range', `Your data is over ${MAX_MEGABYTES} MB, too much for an e-mail. Contact us for it.`);
   }

@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import { closeLater } from '../support/opened.js';
 import AREAS from './areas.js';
 import openProject from './support/openProject.js';
 
@@ -7,8 +6,9 @@ let project;
 
 beforeAll(async () => {
   project = await openProject('demo-seenroom-rules', readFileSync('firestore.rules', 'utf8'));
-  closeLater(project.close);
 });
+
+afterAll(() => project.close());
 
 describe.each(Object.entries(AREAS))('%s', (_area, cases) => {
   it.each(cases)('$title', async (testCase) => {

@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { HOST } from '../../dev/emulators/project.js';
+import { TEST_PORTS } from '../../dev/emulators/testEmulators.js';
 import { closeLater } from './opened.js';
 
 // A loopback link to one emulator that can fail the ways a phone's connection does.
-const createFaultProxy = async (targetPort) => {
+const createFaultProxy = async (emulatorName) => {
   const sockets = new Set();
   let link = { refuses: false, carriesRequests: true, carriesAnswers: true };
 
@@ -22,7 +23,7 @@ const createFaultProxy = async (targetPort) => {
       phone.destroy();
       return;
     }
-    const emulator = connect(targetPort, HOST);
+    const emulator = connect(TEST_PORTS[emulatorName], HOST);
     relay(phone, emulator, () => link.carriesRequests);
     relay(emulator, phone, () => link.carriesAnswers);
   }).listen(0, HOST);
@@ -35,7 +36,7 @@ const createFaultProxy = async (targetPort) => {
   });
 
   return {
-    port: server.address().port,
+    ports: { [emulatorName]: server.address().port },
     cut: () => {
       link = { ...link, refuses: true };
       dropConnections();

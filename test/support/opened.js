@@ -1,6 +1,6 @@
 const closers = new Set();
 
-// Registers something to close when the file's tests end, and returns a way to close it sooner.
+// Registers something to close when the test ends, and returns a way to close it sooner.
 export const closeLater = (close) => {
   const closeOnce = async () => closers.delete(closeOnce) && close();
   closers.add(closeOnce);
