@@ -1,0 +1,3 @@
+const episodeCountOf = (shows) => shows.reduce((count, { episodes = [] }) => count + episodes.length, 0);
+
+export default episodeCountOf;

@@ -1,0 +1,14 @@
+// Node 20 has no `Map.groupBy`.
+export const groupBy = (items, keyOf) => {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.has(key)) {
+      groups.set(key, []);
+    }
+    groups.get(key).push(item);
+  }
+  return groups;
+};
+
+export const groupsOf = (items, keyOf) => [...groupBy(items, keyOf).values()];
