@@ -93,6 +93,10 @@ export default [
     rules: { 'no-restricted-imports': ['error', { patterns: [REACT_IMPORTS] }] },
   },
   {
+    files: ['src/platform/**', 'test/phone/**'],
+    languageOptions: { globals: { ErrorUtils: 'readonly' } },
+  },
+  {
     files: ['{bench,dev,functions,scripts,test}/**', '*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },
   },
