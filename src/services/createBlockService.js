@@ -1,22 +1,19 @@
-import { collection, doc, query, serverTimestamp, where } from 'firebase/firestore';
+import { collection, doc, query, where } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore/lite';
 import paths from '../../domain/paths.js';
+import commit from './commit.js';
 import { readRecord, watchRecords } from './records.js';
-import { commit } from './requests.js';
 
-const createBlockService = ({ db }, blockerId) => {
-  const blockRef = (blockedId) => doc(db, paths.block(blockerId, blockedId));
+const createBlockService = ({ db, writer }, blockerId) => ({
+  watch: (listener) => watchRecords(query(collection(db, 'blocks'), where('blockerId', '==', blockerId)), listener),
 
-  return {
-    watch: (listener) => watchRecords(query(collection(db, 'blocks'), where('blockerId', '==', blockerId)), listener),
+  read: (blockedId) => readRecord(doc(db, paths.block(blockerId, blockedId))),
 
-    read: (blockedId) => readRecord(blockRef(blockedId)),
+  block: ({ blockedId, blockedHandle }) => commit(writer, ({ set }) => (
+    set(paths.block(blockerId, blockedId), { blockerId, blockedId, blockedHandle, createdAt: serverTimestamp() })
+  )),
 
-    block: ({ blockedId, blockedHandle }) => commit(db, (transaction) => (
-      transaction.set(blockRef(blockedId), { blockerId, blockedId, blockedHandle, createdAt: serverTimestamp() })
-    )),
-
-    unblock: ({ blockedId }) => commit(db, (transaction) => transaction.delete(blockRef(blockedId))),
-  };
-};
+  unblock: ({ blockedId }) => commit(writer, ({ remove }) => remove(paths.block(blockerId, blockedId))),
+});
 
 export default createBlockService;

@@ -1,15 +1,12 @@
-import { doc } from 'firebase/firestore';
 import paths from '../../domain/paths.js';
-import { commit } from './requests.js';
+import commit from './commit.js';
 
-const createDeviceService = ({ db }, userId) => ({
-  register: (device) => commit(db, (transaction) => (
-    transaction.set(doc(db, paths.device(userId, device.installationId)), { ...device, userId })
+const createDeviceService = ({ writer }, userId) => ({
+  register: (device) => commit(writer, ({ set }) => (
+    set(paths.device(userId, device.installationId), { ...device, userId })
   )),
 
-  remove: (installationId) => commit(db, (transaction) => (
-    transaction.delete(doc(db, paths.device(userId, installationId)))
-  )),
+  remove: (installationId) => commit(writer, ({ remove }) => remove(paths.device(userId, installationId))),
 });
 
 export default createDeviceService;

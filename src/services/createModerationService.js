@@ -12,7 +12,10 @@ const createModerationService = ({ auth, db, functions }) => {
     fileReport: (report) => callFunction(functions, 'safety-fileReport', report),
 
     // Fetches a new token if the one at hand is from before the role was granted.
-    hasModeratorClaim: async () => await carriesRole(false) || carriesRole(true),
+    hasModeratorClaim: async () => {
+      await auth.authStateReady();
+      return await carriesRole(false) || carriesRole(true);
+    },
 
     watchQueue: (most, listener, onFailure) => watchRecords(
       query(collection(db, 'cases'), orderBy('priority', 'desc'), orderBy('openedAt'), limit(most)),

@@ -1,9 +1,9 @@
-import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 import paths from '../../domain/paths.js';
+import commit from './commit.js';
 import { watchRecords } from './records.js';
-import { commit } from './requests.js';
 
-const createNoticeService = ({ db }, userId) => ({
+const createNoticeService = ({ db, writer }, userId) => ({
   // Newest first.
   watch: ({ kind, unreadOnly, most }, listener, onFailure) => watchRecords(
     query(
@@ -18,8 +18,8 @@ const createNoticeService = ({ db }, userId) => ({
     onFailure,
   ),
 
-  markRead: (notices) => commit(db, (transaction) => {
-    notices.forEach(({ id }) => transaction.update(doc(db, paths.notice(id)), { read: true }));
+  markRead: (notices) => commit(writer, ({ update }) => {
+    notices.forEach(({ id }) => update(paths.notice(id), { read: true }));
   }),
 });
 

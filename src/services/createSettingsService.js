@@ -1,30 +1,27 @@
-import { arrayRemove, arrayUnion, collection, doc, query, serverTimestamp, where } from 'firebase/firestore';
+import { collection, doc, query, where } from 'firebase/firestore';
+import { arrayRemove, arrayUnion, serverTimestamp } from 'firebase/firestore/lite';
 import paths from '../../domain/paths.js';
-import { readRecord, toTimestamp, watchRecords } from './records.js';
-import { commit } from './requests.js';
+import commit from './commit.js';
+import { readRecord, watchRecords } from './records.js';
 
 // Each write names only the fields it changes, so two devices do not undo each other's choices.
-const createSettingsService = ({ db }, userId) => {
-  const ref = doc(db, paths.settings(userId));
-  const merge = (transaction, fields) => transaction.set(ref, { userId, ...fields }, { merge: true });
+const createSettingsService = ({ db, writer }, userId) => {
+  const path = paths.settings(userId);
+  const save = (fields) => commit(writer, ({ merge }) => merge(path, { userId, ...fields }));
 
   return {
     // A query, because the SDK would answer `read` from a listener on the document itself without asking the server.
     watch: (listener) => watchRecords(query(collection(db, 'settings'), where('userId', '==', userId)), listener),
 
-    read: () => readRecord(ref),
+    read: () => readRecord(doc(db, path)),
 
-    change: ({ fields }) => commit(db, (transaction) => (
-      merge(transaction, { ...fields, ...(fields.pauseUntil && { pauseUntil: toTimestamp(fields.pauseUntil) }) })
-    )),
+    change: ({ fields }) => save(fields.pauseUntil ? { ...fields, pauseUntil: new Date(fields.pauseUntil) } : fields),
+    mute: ({ key }) => save({ mutedRooms: arrayUnion(key) }),
+    unmute: ({ key }) => save({ mutedRooms: arrayRemove(key) }),
 
-    mute: ({ key }) => commit(db, (transaction) => merge(transaction, { mutedRooms: arrayUnion(key) })),
-
-    unmute: ({ key }) => commit(db, (transaction) => merge(transaction, { mutedRooms: arrayRemove(key) })),
-
-    firstPost: () => commit(db, async (transaction) => {
-      const firstPostAt = (await transaction.get(ref)).get('firstPostAt') ?? serverTimestamp();
-      merge(transaction, { firstPostAt, askedPushPermission: true });
+    firstPost: () => commit(writer, async ({ read, merge }) => {
+      const firstPostAt = (await read(path))?.firstPostAt ?? serverTimestamp();
+      merge(path, { userId, firstPostAt, askedPushPermission: true });
     }),
   };
 };

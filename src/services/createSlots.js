@@ -1,4 +1,5 @@
-import { collection, doc, serverTimestamp } from 'firebase/firestore';
+import { collection } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore/lite';
 import { readRecords } from './records.js';
 
 // The rules let each slot be stamped once a minute, and take a post or reaction only with a fresh stamp.
@@ -8,10 +9,10 @@ const createSlots = (db, path, count) => {
   const longestUnusedFirst = Array.from({ length: count }, (_, index) => String((first + index) % count));
 
   return {
-    stamp: (transaction, paidFor) => {
+    stamp: (set, paidFor) => {
       const slot = longestUnusedFirst.shift();
       longestUnusedFirst.push(slot);
-      transaction.set(doc(db, path, slot), { ...paidFor, at: serverTimestamp() });
+      set(`${path}/${slot}`, { ...paidFor, at: serverTimestamp() });
       return slot;
     },
 

@@ -1,48 +1,43 @@
-import { arrayRemove, arrayUnion, collection, doc, query, serverTimestamp, where } from 'firebase/firestore';
+import { collection, doc, query, where } from 'firebase/firestore';
+import { arrayRemove, arrayUnion, serverTimestamp } from 'firebase/firestore/lite';
 import paths from '../../domain/paths.js';
+import commit from './commit.js';
 import { readRecord, watchRecords } from './records.js';
-import { callFunction, commit } from './requests.js';
+import { callFunction } from './requests.js';
 
 // Every write here can be sent twice with the result of sending it once.
-const createTrackerService = ({ db, functions }, userId) => {
-  const followRef = (showId) => doc(db, paths.follow(userId, showId));
-  const progressRef = (showId) => doc(db, paths.progress(userId, showId));
-  const markRef = (episodeId) => doc(db, paths.mark(userId, episodeId));
+const createTrackerService = ({ db, writer, functions }, userId) => {
   const mine = (name) => query(collection(db, name), where('userId', '==', userId));
 
-  const changeProgress = (transaction, showId, watchedIds) => transaction.set(
-    progressRef(showId),
-    { userId, showId, watchedIds, updatedAt: serverTimestamp() },
-    { merge: true },
-  );
+  const progressWith = (showId, watchedIds) => ({ userId, showId, watchedIds, updatedAt: serverTimestamp() });
 
   return {
     watchFollows: (listener) => watchRecords(mine('follows'), listener),
     watchProgress: (listener) => watchRecords(mine('progress'), listener),
 
-    readFollow: (showId) => readRecord(followRef(showId)),
-    readProgress: (showId) => readRecord(progressRef(showId)),
-    readMark: (episodeId) => readRecord(markRef(episodeId)),
+    readFollow: (showId) => readRecord(doc(db, paths.follow(userId, showId))),
+    readProgress: (showId) => readRecord(doc(db, paths.progress(userId, showId))),
+    readMark: (episodeId) => readRecord(doc(db, paths.mark(userId, episodeId))),
 
-    follow: (showId) => commit(db, (transaction) => (
-      transaction.set(followRef(showId), { userId, showId, createdAt: serverTimestamp() })
+    follow: (showId) => commit(writer, ({ set }) => (
+      set(paths.follow(userId, showId), { userId, showId, createdAt: serverTimestamp() })
     )),
 
-    unfollow: (showId) => commit(db, (transaction) => transaction.delete(followRef(showId))),
+    unfollow: (showId) => commit(writer, ({ remove }) => remove(paths.follow(userId, showId))),
 
     // `onAdding` runs once the mark is known to be new and before it is written, so a lost answer cannot hide that.
-    mark: ({ showId, episodeId }, onAdding) => commit(db, async (transaction) => {
-      if (!(await transaction.get(markRef(episodeId))).exists()) {
+    mark: ({ showId, episodeId }, onAdding) => commit(writer, async ({ read, set, merge }) => {
+      if (!await read(paths.mark(userId, episodeId))) {
         onAdding();
-        transaction.set(markRef(episodeId), { userId, showId, episodeId, watchedAt: serverTimestamp() });
-        changeProgress(transaction, showId, arrayUnion(episodeId));
+        set(paths.mark(userId, episodeId), { userId, showId, episodeId, watchedAt: serverTimestamp() });
+        merge(paths.progress(userId, showId), progressWith(showId, arrayUnion(episodeId)));
       }
     }),
 
-    unmark: ({ showId, episodeId }) => commit(db, async (transaction) => {
-      if ((await transaction.get(markRef(episodeId))).exists()) {
-        transaction.delete(markRef(episodeId));
-        changeProgress(transaction, showId, arrayRemove(episodeId));
+    unmark: ({ showId, episodeId }) => commit(writer, async ({ read, remove, merge }) => {
+      if (await read(paths.mark(userId, episodeId))) {
+        remove(paths.mark(userId, episodeId));
+        merge(paths.progress(userId, showId), progressWith(showId, arrayRemove(episodeId)));
       }
     }),
 

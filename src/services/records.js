@@ -12,9 +12,11 @@ const toPlain = (value) => (value instanceof Timestamp ? value.toMillis() : valu
 const logFailure = (failure) => log.warn(`A listener ended: ${failure.reason ?? failure.cause?.code}`);
 
 // The way back, exact to the microsecond that Firestore keeps.
-export const toTimestamp = (ms) => new Timestamp(Math.floor(ms / 1000), Math.round((ms % 1000) * 1000) * 1000);
+export const timestampParts = (ms) => [Math.floor(ms / 1000), Math.round((ms % 1000) * 1000) * 1000];
 
-export const toRecord = (snapshot) => {
+export const toTimestamp = (ms) => new Timestamp(...timestampParts(ms));
+
+const toRecord = (snapshot) => {
   if (!snapshot.exists()) {
     return null;
   }

@@ -1,4 +1,3 @@
-import { runTransaction } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import { SECOND } from '../../domain/durations.js';
 import { Outage, Refusal } from '../utils/failures.js';
@@ -19,11 +18,6 @@ export const toFailure = (error) => {
 export const answerOf = (request) => withDeadline(request).catch((error) => {
   throw toFailure(error);
 });
-
-// Every write is a transaction with one attempt. A plain write would wait out an outage and land whenever it ended.
-export const commit = (db, write) => answerOf(
-  runTransaction(db, async (transaction) => write(transaction), { maxAttempts: 1 }),
-);
 
 // Our Functions give every refusal a reason, so an error without one came from the way there.
 // So does `unauthenticated`: when the SDK cannot refresh the token, it sends the call without one.
