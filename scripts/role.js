@@ -1,3 +1,4 @@
+import { handleSchema } from '../domain/account.js';
 import { CONNECTION_OPTIONS, CONNECTION_USAGE, connectionFrom } from './operator/connectionOptions.js';
 import { UsageError } from './operator/errors.js';
 import openDatabase from './operator/openDatabase.js';
@@ -6,7 +7,6 @@ import setRole from './operator/setRole.js';
 import { printLine, quoted } from './operator/terminal.js';
 
 const ROLE_AFTER = new Map([['grant', 'moderator'], ['revoke', 'viewer']]);
-const HANDLE = /^\w{3,20}$/;
 
 const USAGE = `Usage: npm run role -- --project ID grant|revoke HANDLE
 
@@ -20,11 +20,12 @@ const run = async (options, words) => {
   if (!role || words.length !== 2) {
     throw new UsageError('Say grant or revoke, and then one handle.');
   }
-  if (!HANDLE.test(typedHandle)) {
+  const { data: wanted } = handleSchema.safeParse(typedHandle);
+  if (!wanted) {
     throw new UsageError(`${quoted(typedHandle)} is not a handle: those have 3 to 20 letters, digits and underscores.`);
   }
   const database = await openDatabase(connectionFrom(options));
-  const { handle, changed } = await setRole(database, typedHandle, role);
+  const { handle, changed } = await setRole(database, wanted, role);
   printLine(`${handle} is ${changed ? 'now' : 'already'} a ${role}.`);
 };
 

@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import useAnnouncement from '../hooks/useAnnouncement.js';
 import useStores from '../hooks/useStores.js';
 import { COLORS, COLUMN, RADII, SPACE } from '../styles/theme.js';
 import Note from './Note.js';
@@ -7,6 +9,7 @@ import Note from './Note.js';
 // Shows only while the server is out of reach.
 const OfflineBanner = ({ text, style }) => {
   const connected = useStore(useStores().connection, (state) => state.connected);
+  useAnnouncement(useIsFocused() && !connected && text);
 
   return !connected && (
     <View style={[COLUMN, style]}>

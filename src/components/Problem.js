@@ -1,16 +1,10 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import useAnnouncement from '../hooks/useAnnouncement.js';
 import { failureText } from '../utils/failures.js';
 import Note from './Note.js';
 
 // What went wrong, as `text` or as the `failure` of a request. Nothing is drawn without either.
 const Problem = ({ failure, text = failure && failureText(failure), style }) => {
-  useEffect(() => {
-    if (text) {
-      AccessibilityInfo.announceForAccessibility(text);
-    }
-  }, [text]);
-
+  useAnnouncement(text);
   return text ? <Note role="alert" icon="alert-circle-outline" tone="danger" text={text} style={style} /> : null;
 };
 

@@ -1,9 +1,10 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { use, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, COLUMN, RADII, SPACE, TIMING } from '../styles/theme.js';
 import AppText from './AppText.js';
+import { CountSheetsContext } from './SheetHost.js';
 
 const SLIDE = { duration: TIMING.layout };
 
@@ -26,6 +27,12 @@ const Grip = () => <View style={styles.grip} />;
 const Sheet = ({ title, onClose, children }) => {
   const sheet = useRef(null);
   const { top, bottom } = useSafeAreaInsets();
+  const countSheets = use(CountSheetsContext);
+
+  useEffect(() => {
+    countSheets((sheets) => sheets + 1);
+    return () => countSheets((sheets) => sheets - 1);
+  }, [countSheets]);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { SECOND } from '../../domain/durations.js';
+import useAnnouncement from '../hooks/useAnnouncement.js';
 import useStores from '../hooks/useStores.js';
 import { COLORS, COLUMN, RADII, SPACE } from '../styles/theme.js';
 import AppText from './AppText.js';
@@ -16,12 +18,14 @@ const ToastHost = ({ high }) => {
   const toast = useStore(toasts, (state) => state.latest);
   const dismiss = useStore(toasts, (state) => state.dismiss);
   const insets = useSafeAreaInsets();
+  const typing = useKeyboardState((state) => state.isVisible);
+  const place = high || typing ? { top: insets.top + BELOW_HEADER } : { bottom: insets.bottom + SPACE.gutter };
+  useAnnouncement(toast?.text);
 
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(dismiss, (toast.action ? 8 : 4) * SECOND);
     return () => clearTimeout(timer);
   }, [toast, dismiss]);
@@ -32,7 +36,7 @@ const ToastHost = ({ high }) => {
   };
 
   return toast && (
-    <View style={[styles.layer, high ? { top: insets.top + BELOW_HEADER } : { bottom: insets.bottom + SPACE.gutter }]}>
+    <View style={[styles.layer, place]}>
       <View role="status" style={styles.toast}>
         <AppText tone="text" style={styles.text}>{toast.text}</AppText>
         {toast.action && <TextLink label={toast.action.label} onPress={act} />}

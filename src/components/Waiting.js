@@ -32,7 +32,7 @@ const Waiting = ({ what, failure, onRetry, rowHeight = 94 }) => {
     );
   }
   return (
-    <View role="progressbar" aria-label={`Loading ${what}`} style={styles.placeholders}>
+    <View accessible role="progressbar" aria-label={`Loading ${what}`} style={styles.placeholders}>
       {noticeable && FADING.map((opacity) => (
         <View key={opacity} style={[styles.row, { opacity, height: rowHeight }]} />
       ))}

@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import SheetHost from '../components/SheetHost.js';
 import ToastHost from '../components/ToastHost.js';
 import { StoresContext } from '../hooks/useStores.js';
 import LaunchScreen from '../screens/signIn/LaunchScreen.js';
@@ -21,10 +21,10 @@ const Stage = ({ children }) => {
       documentTitle={NO_TITLE}
       onStateChange={(state) => setRouteName(state?.routes.at(-1).name)}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         {children}
         <ToastHost high={routeName === 'Room'} />
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 };

@@ -10,8 +10,9 @@ const REDIAL_MS = 10 * SECOND;
 const createConnectionStore = ({ firebase, platform: { connectivity, foreground }, onClose }) => {
   const network = createNetworkService(firebase);
   let silenceTimer = null;
+  let closed = false;
 
-  const redial = () => (connectivity.current() ? network.reconnect() : network.disconnect());
+  const redial = () => closed || (connectivity.current() ? network.reconnect() : network.disconnect());
 
   const store = createStore((set) => {
     const keepDialling = () => {
@@ -56,7 +57,10 @@ const createConnectionStore = ({ firebase, platform: { connectivity, foreground 
     }
     store.setState({ inForeground });
   }));
-  onClose(() => clearTimeout(silenceTimer));
+  onClose(() => {
+    closed = true;
+    clearTimeout(silenceTimer);
+  });
 
   return store;
 };

@@ -53,6 +53,7 @@ const createOutbox = ({ saved, connection, onClose }, { name, schema, send, onCh
     if (answered) {
       flush();
     } else if (!closed) {
+      connection.getState().checkLine();
       retryTimer = setTimeout(flush, RETRY_DELAYS[outages - 1]);
     }
   };

@@ -3,6 +3,9 @@ import log from '../utils/log.js';
 const FORMAT = 1;
 const ACCOUNTS = 'account/';
 
+// The phone holds the data of one account at most.
+export const savedAccountId = (storage) => storage.keys().find((key) => key.startsWith(ACCOUNTS))?.split('/')[1];
+
 // One account's share of the phone's storage: named JSON values, each stamped with the format's version.
 const createSavedData = (storage, accountId) => {
   const prefix = `${ACCOUNTS}${accountId}/`;

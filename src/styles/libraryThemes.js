@@ -1,12 +1,14 @@
 import { DarkTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { COLORS, FONTS } from './theme.js';
 
+// Naming Paper's dark theme here would keep its Babel plugin from leaving the rest of Paper out of the bundle.
 export const PAPER_THEME = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   fonts: configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal' } }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: COLORS.accent,
     onPrimary: COLORS.onAccent,
     background: COLORS.page,

@@ -9,7 +9,7 @@ const privacy = {
     'What we keep': `
       Your e-mail address, to sign you in. Your date of birth, to check your age. Your handle, the shows you follow,
       the episodes you mark, and your messages, reactions, blocks, reports and settings. If you allow notifications,
-      an identifier for this installation and a token to reach it.`,
+      an identifier for this app on your phone and a token to reach it.`,
     'Who sees it': `
       Your handle, messages and reactions can be read by those who have marked that episode, and a message says whether
       you had seen further. Moderators see reported messages and an account's earlier cases, but not its address or

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import EmptyState from '../../components/EmptyState.js';
 import OfflineBanner from '../../components/OfflineBanner.js';
@@ -31,6 +32,7 @@ const Conversation = ({ room, episode, openAtId, onReopen }) => {
   const { rows, unread } = useRoomRows(room, viewer);
   const { actions, selectedId, setSelectedId, menuFor, sought } = useMessageActions(room, blocksKnown && openAtId);
   const [onScreen, reportRows] = useRowsOnScreen();
+  const typing = useKeyboardState((state) => state.isVisible);
 
   const showsRows = blocksKnown && rows.length > 0;
   const reactable = showsRows ? rows.filter(takesReactions) : [];
@@ -60,7 +62,7 @@ const Conversation = ({ room, episode, openAtId, onReopen }) => {
             : <Waiting what="this room" failure={failure} onRetry={onReopen} rowHeight={64} />}
         </View>
       )}
-      {target && <ReactionBar row={target} disabled={!canPost} onReact={actions.react} />}
+      {target && !typing && <ReactionBar row={target} disabled={!canPost} onReact={actions.react} />}
       <Composer room={room} episode={episode} />
       {menuFor && (
         <MessageMenu

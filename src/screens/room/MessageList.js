@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import AppText from '../../components/AppText.js';
 import PillButton from '../../components/PillButton.js';
@@ -7,9 +7,7 @@ import useStores from '../../hooks/useStores.js';
 import { COLUMN, SPACE } from '../../styles/theme.js';
 import { dayName } from '../../utils/dates.js';
 import MessageRow from './MessageRow.js';
-import useScrollPlace, { NEAR_NEWEST } from './useScrollPlace.js';
-
-const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_NEWEST };
+import useScrollPlace from './useScrollPlace.js';
 
 const MessageList = ({ room, rows, unread, viewer, selectedId, sought, actions, reportRows }) => {
   const connected = useStore(useStores().connection, (state) => state.connected);
@@ -35,7 +33,6 @@ const MessageList = ({ room, rows, unread, viewer, selectedId, sought, actions, 
         inverted
         role="log"
         aria-label="Messages"
-        data={rows}
         renderItem={renderRow}
         ListFooterComponent={hasOlder && (
           <AppText variant="detail" style={styles.older}>
@@ -43,11 +40,9 @@ const MessageList = ({ room, rows, unread, viewer, selectedId, sought, actions, 
           </AppText>
         )}
         contentContainerStyle={styles.content}
-        maintainVisibleContentPosition={hasNewer ? { minIndexForVisible: 0 } : KEEP_PLACE}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         scrollEventThrottle={32}
-        onStartReachedThreshold={1.5}
-        onEndReachedThreshold={1.5}
         initialNumToRender={14}
         windowSize={7}
         {...useScrollPlace(room, rows, sought)}

@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { MAX_NOTE_LENGTH, REASON_LABELS } from '../../../domain/reports.js';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
@@ -10,28 +10,29 @@ import Sheet from '../../components/Sheet.js';
 import usePlatform from '../../hooks/usePlatform.js';
 import useRequest from '../../hooks/useRequest.js';
 import useStores from '../../hooks/useStores.js';
+import { reportDraftFor } from '../../stores/safety/createReportStore.js';
 import { authorName } from '../../utils/wording.js';
 
 const ReportForm = ({ message, onSent }) => {
-  const { moderation } = useStores();
+  const { reports } = useStores();
   const { SheetTextInput } = usePlatform();
   const { run, busy, failure } = useRequest();
-  const [reason, setReason] = useState(null);
-  const [note, setNote] = useState('');
+  const { reason, note } = useStore(reports, (state) => reportDraftFor(state, message));
+  const edit = (field) => (value) => reports.getState().edit(message, { [field]: value });
 
   const { length } = note.trim();
   const tooLong = length > MAX_NOTE_LENGTH;
   const counter = `${length} / ${MAX_NOTE_LENGTH}`;
 
   const send = () => run(async () => {
-    await moderation.getState().fileReport({ episodeId: message.episodeId, messageId: message.id, reason, note });
+    await reports.getState().send(message);
     onSent();
   });
 
   return (
     <>
       <AppText>{`A moderator will read it. ${authorName(message)} won't be told who reported them.`}</AppText>
-      <Choices label="Reason" options={Object.entries(REASON_LABELS)} value={reason} onChoose={setReason} />
+      <Choices label="Reason" options={Object.entries(REASON_LABELS)} value={reason} onChoose={edit('reason')} />
       <Field
         as={SheetTextInput}
         multiline
@@ -39,7 +40,7 @@ const ReportForm = ({ message, onSent }) => {
         hint={counter}
         error={tooLong && `Too long: ${counter}`}
         value={note}
-        onChangeText={setNote}
+        onChangeText={edit('note')}
         inputStyle={styles.note}
       />
       <Problem failure={failure} />

@@ -1,59 +1,81 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useStore } from 'zustand';
+import useSeek from './useSeek.js';
 
-// The list is inverted, so offset 0 is the newest message, at the bottom.
-export const NEAR_NEWEST = 80;
+// The list is inverted, so offset 0 is its bottom, where the newest message is.
+const AT_BOTTOM = 80;
+const SCREENS_AHEAD = 1.5;
+const ROWS_A_STEP = 5;
+const STEP_MS = 50;
 
-const SEEK_STEP_MS = 80;
+const KEEP_PLACE = { minIndexForVisible: 0 };
+const KEEP_TO_BOTTOM = { ...KEEP_PLACE, autoscrollToTopThreshold: AT_BOTTOM };
 
-// Keeps the list at the newest message while the viewer follows the room, and scrolls to the message in `sought`.
-// Returns the props that give the FlatList its part in that.
+// Keeps the viewer's place: at the newest message while they follow the room, and still while they read further up.
+// There, newer rows are held out of the list and let in a few at a time as the viewer nears them,
+// since a whole page at once would push the rows on screen out of what the list has drawn.
 const useScrollPlace = ({ timeline }, rows, sought) => {
   const list = useRef(null);
+  const offset = useRef(0);
   const following = useStore(timeline, (state) => state.following);
-  const loading = useStore(timeline, (state) => state.loadingOlder || state.loadingNewer);
-  const [found, setFound] = useState(null);
-  const [misses, setMisses] = useState(0);
-  const missed = useRef(false);
+  const { seeking, onScrollToIndexFailed } = useSeek(list, timeline, rows, sought);
+  const canLoadOlder = useStore(timeline, (state) => state.hasOlder && !state.loadingOlder);
+  const [nearBottom, setNearBottom] = useState(true);
+  const [nearedTopAt, setNearedTopAt] = useState(null);
+  const [lastListedId, setLastListedId] = useState(null);
 
-  const seeking = sought !== found;
-  const newestId = rows[0]?.id;
+  const held = following || seeking ? 0 : Math.max(0, rows.findIndex(({ id }) => id === lastListedId));
+  const newestId = rows[0].id;
+  if (held === 0 && lastListedId !== newestId) {
+    setLastListedId(newestId);
+  }
+
   useEffect(() => {
     if (following && !seeking) {
-      list.current?.scrollToOffset({ offset: 0, animated: false });
+      list.current.scrollToOffset({ offset: 0, animated: false });
     }
   }, [following, seeking, newestId]);
 
-  // Rows differ in height, so a far one is reached by scrolling towards it until the list has measured it.
-  const index = seeking && !loading ? rows.findIndex(({ id }) => id === sought.id) : null;
+  // The list reports its top only once for the same rows, and that may be while the room is offline or busy.
+  const oldestId = rows.at(-1).id;
+  const readingBack = nearedTopAt === oldestId && canLoadOlder && !seeking;
   useEffect(() => {
-    if (index === null) {
-      return undefined;
+    if (readingBack) {
+      timeline.getState().loadOlder();
     }
-    let timer = setTimeout(() => {
-      missed.current = false;
-      if (index >= 0) {
-        list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }, [timeline, readingBack]);
+
+  const nextId = rows[Math.max(0, held - ROWS_A_STEP)].id;
+  const readingOn = nearBottom && !following && !seeking;
+  useEffect(() => {
+    const timer = readingOn && setTimeout(() => {
+      // At exactly 0 a scroller holds on to its edge, and not to what is on screen.
+      if (offset.current < 1) {
+        list.current.scrollToOffset({ offset: 1, animated: false });
       }
-      timer = setTimeout(() => (missed.current ? setMisses(misses + 1) : setFound(sought)), SEEK_STEP_MS);
-    }, SEEK_STEP_MS);
+      setLastListedId(nextId);
+      if (nextId === newestId) {
+        timeline.getState().loadNewer();
+      }
+    }, STEP_MS);
     return () => clearTimeout(timer);
-  }, [index, misses, sought]);
+  }, [timeline, readingOn, nextId, newestId]);
 
   return {
     ref: list,
-    onScroll: ({ nativeEvent }) => {
-      const { hasNewer, loadingNewer, setFollowing } = timeline.getState();
-      if (!loadingNewer) {
-        setFollowing(nativeEvent.contentOffset.y < NEAR_NEWEST && !hasNewer);
+    data: useMemo(() => rows.slice(held), [rows, held]),
+    maintainVisibleContentPosition: following ? KEEP_TO_BOTTOM : KEEP_PLACE,
+    onScroll: ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+      const { heard, hasNewer, loadingNewer, setFollowing } = timeline.getState();
+      offset.current = contentOffset.y;
+      setNearBottom(contentOffset.y < layoutMeasurement.height * SCREENS_AHEAD);
+      if (!heard || !loadingNewer) {
+        setFollowing(contentOffset.y < AT_BOTTOM && !hasNewer && held === 0);
       }
     },
-    onScrollToIndexFailed: ({ averageItemLength }) => {
-      missed.current = true;
-      list.current.scrollToOffset({ offset: averageItemLength * index, animated: false });
-    },
-    onStartReached: () => seeking || timeline.getState().loadNewer(),
-    onEndReached: () => seeking || timeline.getState().loadOlder(),
+    onScrollToIndexFailed,
+    onEndReached: () => setNearedTopAt(oldestId),
+    onEndReachedThreshold: SCREENS_AHEAD,
   };
 };
 

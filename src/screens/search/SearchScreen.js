@@ -1,5 +1,6 @@
 import { useLayoutEffect, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '../../../domain/search.js';
 import CatalogueCredit from '../../components/CatalogueCredit.js';
@@ -69,23 +70,26 @@ const SearchScreen = () => {
   return (
     <Screen actions={box}>
       <OfflineBanner text="Offline. Searching the shows saved on this phone." />
-      <FlatList
-        data={results}
-        renderItem={({ item }) => <ResultCard show={item} />}
-        ListHeaderComponent={lead}
-        ListEmptyComponent={settled ? nothing : waiting}
-        ListFooterComponent={<CatalogueCredit showIds={results.map(({ id }) => id)} />}
-        contentContainerStyle={useContentStyle()}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        windowSize={5}
-      />
+      <KeyboardAvoidingView behavior="padding" style={styles.results}>
+        <FlatList
+          data={results}
+          renderItem={({ item }) => <ResultCard show={item} />}
+          ListHeaderComponent={lead}
+          ListEmptyComponent={settled ? nothing : waiting}
+          ListFooterComponent={<CatalogueCredit showIds={results.map(({ id }) => id)} />}
+          contentContainerStyle={useContentStyle()}
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
+          windowSize={5}
+        />
+      </KeyboardAvoidingView>
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
   box: { flex: 1, marginLeft: 8 },
+  results: { flex: 1 },
 });
 
 export default SearchScreen;

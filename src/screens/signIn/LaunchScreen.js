@@ -24,7 +24,7 @@ const LaunchScreen = () => {
     );
   }
   return (
-    <View role="progressbar" aria-label="Opening Seenroom" style={styles.launch}>
+    <View accessible role="progressbar" aria-label="Opening Seenroom" style={styles.launch}>
       <Star size={72} bright />
     </View>
   );

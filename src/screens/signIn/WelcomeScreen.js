@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 import { emailSchema } from '../../../domain/account.js';
@@ -40,26 +41,29 @@ const WelcomeScreen = ({ navigation }) => {
   }, [codeRequest, navigation]);
 
   return (
-    <FormScroll>
-      <View style={[styles.hero, { minHeight: height * 0.44 }]}>
-        <Halo color={COLORS.dusk} strength={1} style={styles.halo} />
-        <Sky stars={STARS} style={styles.sky} />
-        <Star size={72} bright />
-        <AppText variant="brand" role="heading">Seenroom</AppText>
-        <AppText style={styles.centred}>{'Talk about the episode you just watched.\nNothing past it.'}</AppText>
-      </View>
-      {farewell && <Card><AppText role="alert" variant="strong" style={styles.centred}>{farewell}</AppText></Card>}
-      <EmailField {...form.field('email')} />
-      <Submit form={form} label="Send me a code" />
-      <Button kind="secondary" label="Use a password" onPress={() => navigation.navigate('Password', form.values)} />
-      <ArticleLinks lead="For adults 18 and over. No ads, no trackers." />
-    </FormScroll>
+    <SafeAreaView edges={['top']} style={styles.screen}>
+      <FormScroll>
+        <View style={[styles.hero, { minHeight: height * 0.44 }]}>
+          <Halo color={COLORS.dusk} strength={1} style={styles.halo} />
+          <Sky stars={STARS} style={styles.sky} />
+          <Star size={72} bright />
+          <AppText variant="brand" role="heading">Seenroom</AppText>
+          <AppText style={styles.centred}>{'Talk about the episode you just watched.\nNothing past it.'}</AppText>
+        </View>
+        {farewell && <Card><AppText role="alert" variant="strong" style={styles.centred}>{farewell}</AppText></Card>}
+        <EmailField {...form.field('email')} />
+        <Submit form={form} label="Send me a code" />
+        <Button kind="secondary" label="Use a password" onPress={() => navigation.navigate('Password', form.values)} />
+        <ArticleLinks lead="For adults 18 and over. No ads, no trackers." />
+      </FormScroll>
+    </SafeAreaView>
   );
 };
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   hero: { alignItems: 'center', justifyContent: 'flex-end', gap: 10, paddingTop: 56, paddingBottom: 30 },
-  halo: { top: -40, bottom: -40, left: -SPACE.gutter, right: -SPACE.gutter },
+  halo: { top: 0, bottom: -20, left: -SPACE.gutter, right: -SPACE.gutter },
   sky: { top: SPACE.inset, bottom: 160, left: 0, right: 10 },
   centred: { textAlign: 'center' },
 });

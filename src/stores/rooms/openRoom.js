@@ -19,7 +19,7 @@ const copyOf = ({ timeline, quotes, reactions }) => {
 
 // The live stores of one room that the viewer is in. Closing it stops its listeners and empties it of text.
 const openRoom = (member, room, { savedRooms, composer }) => {
-  const { services, tracker, blocks } = member;
+  const { services, connection, tracker, blocks } = member;
   const { onClose, close } = createLifetime();
   const copy = savedRooms.readCopy(room);
   const health = createStore(() => ({ failure: null, closed: false }));
@@ -45,7 +45,16 @@ const openRoom = (member, room, { savedRooms, composer }) => {
     }
   };
 
+  // A page made only of blocked messages adds no rows, so no scroll would ever ask for the one before it.
+  const skipBlockedPage = () => {
+    const { messages, loadOlder } = timeline.getState();
+    if (messages.slice(0, PAGE).every(({ authorId }) => blocks.getState().blocked.has(authorId))) {
+      loadOlder();
+    }
+  };
+
   composer.getState().dropAccepted();
+  [timeline, blocks].forEach((store) => onClose(store.subscribe(skipBlockedPage)));
   Object.values(stores).forEach((store) => onClose(store.subscribe(saveCopy)));
   onClose(timeline.subscribe(({ messages }) => composer.getState().settle(messages)));
   onClose(member.activity.getState().watch(room.episodeId));
@@ -62,7 +71,8 @@ const openRoom = (member, room, { savedRooms, composer }) => {
     // Brings a message into the timeline, however far back it lies.
     reach: async (messageId) => {
       const { heard, messages } = timeline.getState();
-      const isLoaded = heard && messages.some(({ id }) => id === messageId);
+      // The saved copy counts only offline, since the server's first page is about to replace it.
+      const isLoaded = (heard || !connection.getState().connected) && messages.some(({ id }) => id === messageId);
       const message = !isLoaded && await services.rooms.readMessage({ ...room, messageId });
       if (message && !health.getState().closed) {
         timeline.getState().goTo(message);

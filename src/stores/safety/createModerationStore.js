@@ -11,8 +11,6 @@ const createModerationStore = ({ services: { moderation: service }, session, con
   const store = createStore(() => ({
     isModerator: false,
 
-    fileReport: service.fileReport,
-
     countCases: service.countCases,
     decide: ({ id, decisionId }, verdict) => service.decide({ caseId: id, decisionId, ...verdict }),
     reverse: ({ id }, part) => service.reverse({ decisionId: id, part }),

@@ -9,6 +9,7 @@ import createActivityStore from '../rooms/createActivityStore.js';
 import createRoomsStore from '../rooms/createRoomsStore.js';
 import createBlockStore from '../safety/createBlockStore.js';
 import createModerationStore from '../safety/createModerationStore.js';
+import createReportStore from '../safety/createReportStore.js';
 import createWarningStore from '../safety/createWarningStore.js';
 import createTrackerStore from '../tracker/createTrackerStore.js';
 
@@ -18,6 +19,7 @@ const FACTORIES = {
   catalogue: createCatalogueStore,
   search: createSearchStore,
   blocks: createBlockStore,
+  reports: createReportStore,
   warnings: createWarningStore,
   moderation: createModerationStore,
   settings: createSettingsStore,

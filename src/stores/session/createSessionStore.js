@@ -2,10 +2,10 @@ import { createStore } from 'zustand/vanilla';
 import { ACCOUNT_DELETED } from '../../../domain/account.js';
 import createSessionService from '../../services/createSessionService.js';
 import createLifetime from '../createLifetime.js';
-import createSavedData from '../createSavedData.js';
+import createSavedData, { savedAccountId } from '../createSavedData.js';
 import createMemberStores from './createMemberStores.js';
 import createSignInStore from './createSignInStore.js';
-import { PROFILE, readSavedProfile, saveProfile } from './savedProfile.js';
+import { PROFILE, readSavedProfile, readSavedUser, saveProfile, saveUser } from './savedProfile.js';
 
 // Whoever holds the phone before signing in.
 const VISITOR = 'visitor';
@@ -33,6 +33,7 @@ const createSessionStore = (app) => {
   }));
 
   const admit = (context, profile) => {
+    saveUser(context.saved, session.getState().user);
     saveProfile(context.saved, profile);
     session.setState({ profile });
     if (session.getState().stage !== 'member') {
@@ -53,6 +54,7 @@ const createSessionStore = (app) => {
 
   const beginVisit = (user) => {
     visit.close();
+    accountId = user?.uid ?? VISITOR;
     const saved = createSavedData(app.platform.storage, accountId);
     const context = { ...app, session, saved, onClose: visit.onClose };
     saved.eraseOtherAccounts();
@@ -75,12 +77,16 @@ const createSessionStore = (app) => {
     }
   };
 
+  // Auth asks its server before it names the user, which on a dead line takes a minute. A member need not wait.
+  const lastUser = readSavedUser(createSavedData(app.platform.storage, savedAccountId(app.platform.storage)));
+  if (lastUser) {
+    beginVisit(lastUser);
+  }
   app.onClose(visit.close);
   app.onClose(service.watchUser((user) => {
     if ((user?.uid ?? VISITOR) === accountId) {
       session.setState({ user });
     } else {
-      accountId = user?.uid ?? VISITOR;
       beginVisit(user);
     }
   }));

@@ -10,6 +10,12 @@ export const PROFILE = z.object({
   suspendedUntil: z.number().nullable().default(null),
 });
 
+const USER = z.object({ uid: z.string(), email: z.string(), emailVerified: z.boolean() });
+
+export const readSavedUser = (saved) => saved.read('user', USER);
+
+export const saveUser = (saved, user) => saved.write('user', user);
+
 export const readSavedProfile = (saved) => saved.read('profile', PROFILE);
 
 export const saveProfile = (saved, profile) => saved.write('profile', profile);

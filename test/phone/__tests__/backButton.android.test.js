@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { act, render, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
 import { SECOND } from '../../../domain/durations.js';
 import Sheet from '../../../src/components/Sheet.js';
+import SheetHost from '../../../src/components/SheetHost.js';
 
 const LAID_OUT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 300 } } };
 
@@ -12,7 +12,7 @@ const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 // A sheet moves only once the system has given its views a handle and a size.
 const openSheet = async (onClose) => {
   jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
-  render(<Sheet title="Your star" onClose={onClose} />, { wrapper: BottomSheetModalProvider });
+  render(<Sheet title="Your star" onClose={onClose} />, { wrapper: SheetHost });
   await letAnimationsEnd();
   const measured = screen.UNSAFE_root.findAll(({ type, props }) => typeof type === 'string' && props.onLayout);
   act(() => {
