@@ -20,7 +20,8 @@ beforeAll(() => {
   for (const name of Object.keys(JSON.parse(read('package.json')).dependencies)) {
     symlinkSync(path.resolve('node_modules', name), path.join(folder, 'node_modules', name));
   }
-  endpoints = JSON.parse(execFileSync(process.execPath, ['--input-type=module', '-e', LIST_ENDPOINTS], { cwd: folder }));
+  const listed = execFileSync(process.execPath, ['--input-type=module', '-e', LIST_ENDPOINTS], { cwd: folder });
+  endpoints = JSON.parse(listed);
 });
 
 afterAll(() => rmSync(folder, { recursive: true }));

@@ -9,7 +9,9 @@ import countReactions from '../../functions/rooms/countReactions.js';
 import decideCase from '../../functions/safety/decideCase.js';
 import fileReport from '../../functions/safety/fileReport.js';
 import reverseDecision from '../../functions/safety/reverseDecision.js';
+import createCatalogueReader from '../../scripts/catalogue/write/createCatalogueReader.js';
 import createMemberServices from '../../src/services/createMemberServices.js';
+import admin from '../support/admin.js';
 import connectAs from '../support/connectAs.js';
 import { readCase } from '../support/database.js';
 import seed, { seedRoom } from '../support/seed.js';
@@ -53,6 +55,7 @@ const makeEveryQuery = async () => {
   await countMessages(`${episodeId}-empty`, Timestamp.now());
   await countReactions(episodeId, { messageId: message.id, emoji: '🔥' });
   await releaseInstallation('any');
+  await createCatalogueReader({ db: admin.db, answerTo: (request) => request }).episodesOf('any');
   const report = { episodeId, messageId: message.id, reason: 'spam', note: null };
   await fileReport({ hashKey: LOCAL_HASH_KEY }, reporter.uid, report);
   const { id: caseId, decisionId } = await readCase(message);

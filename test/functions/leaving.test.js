@@ -7,8 +7,8 @@ import connectAs from '../support/connectAs.js';
 import { mailsTo, markedIds, read, readAll, readMessage, textsIn } from '../support/database.js';
 import dumpDatabase from '../support/dumpDatabase.js';
 import eventually from '../support/eventually.js';
+import reportedRoom, { connectModerator } from '../support/reportedRoom.js';
 import seed, { seedChatter, seedRoom } from '../support/seed.js';
-import reportedRoom, { connectModerator } from './reportedRoom.js';
 
 const deleteAccount = async (member, erasePosts = false) => {
   await (await connectAs(member)).call('account-beginDeletion', { erasePosts });
@@ -52,7 +52,7 @@ test('after a deletion only moderation evidence names the id, and nothing the ad
   const [reply] = await seed.messages(episode, [{ author: other, text: 'A reply', replyToId: message.id }]);
   await eventually(async () => expect(await readAll('notices', 'userId', author.uid)).toHaveLength(1));
   await Promise.all([
-    posting.post({ id: 'own', episodeId, text: 'Hi', replyToId: null, authorHandle: author.handle, authorAhead: false }),
+    posting.post({ id: 'm1', episodeId, text: 'Hi', replyToId: null, authorHandle: author.handle, authorAhead: false }),
     posting.addReaction({ ...reply, createdAt: reply.createdAt.toMillis() }, '🔥'),
     tracker.markThrough({ showId, episodeId, requestId: 'batch' }),
     account.emailData(),

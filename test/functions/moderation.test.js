@@ -4,8 +4,8 @@ import paths from '../../domain/paths.js';
 import admin from '../support/admin.js';
 import connectAs from '../support/connectAs.js';
 import { changeMessage, read, readAll, readCase, readMessage } from '../support/database.js';
+import reportedRoom, { connectModerator } from '../support/reportedRoom.js';
 import seed from '../support/seed.js';
-import reportedRoom, { connectModerator } from './reportedRoom.js';
 
 let room;
 let moderator;
@@ -84,7 +84,7 @@ test('a mistaken hide is reversed, but text that its author erased stays erased'
 
 test('when two moderators act at once, one wins and the other is told', async () => {
   const [opened, other] = await Promise.all([room.openCase(), connectModerator()]);
-  const results = await Promise.allSettled([moderator, other].map(({ decide }) => decide(opened, { sanction: 'warn' })));
+  const results = await Promise.allSettled([moderator, other].map((by) => by.decide(opened, { sanction: 'warn' })));
 
   expect(results.map(({ reason }) => reason?.reason ?? 'won').sort()).toEqual(['already-decided', 'won']);
   expect(await room.standingIn(opened)).toMatchObject({ openReports: 0, warnings: 1 });

@@ -64,7 +64,9 @@ test.each([
 
 test.each([
   ["one's own reply", ({ announce, asker }) => announce(asker)],
-  ['a reply from someone blocked', ({ announce, asker, replier }) => seed.blocks(asker, [replier]).then(() => announce())],
+  ['a reply from someone blocked', ({ announce, asker, replier }) => (
+    seed.blocks(asker, [replier]).then(() => announce())
+  )],
   ['a reply in a room since unmarked', ({ announce, asker, episodeId }) => (
     admin.db.doc(paths.mark(asker.uid, episodeId)).delete().then(() => announce())
   )],
@@ -82,6 +84,6 @@ test("registering an installation removes its earlier owner's device", async () 
   await seed.device(second, first.uid);
 
   await eventually(async () => {
-    expect(await readAll('devices', 'installationId', first.uid)).toEqual([expect.objectContaining({ userId: second.uid })]);
+    expect(await readAll('devices', 'installationId', first.uid)).toMatchObject([{ userId: second.uid }]);
   });
 });

@@ -7,8 +7,8 @@ import admin from '../support/admin.js';
 import connectAs from '../support/connectAs.js';
 import { changeMessage, read, readAll, readCase, readMessage } from '../support/database.js';
 import eventually from '../support/eventually.js';
+import reportedRoom, { connectModerator } from '../support/reportedRoom.js';
 import seed, { seedChatter } from '../support/seed.js';
-import reportedRoom, { connectModerator } from './reportedRoom.js';
 
 const reportsOn = (message) => readAll('reports', 'messageId', message.id);
 
@@ -91,7 +91,9 @@ test('an erased message can be reported, with its text, until that expires', asy
 
 test('three spoiler reports veil a message, and a dismissal lifts the veil for good', async () => {
   const { reporters, message, report } = await reportedRoom(7);
-  const reportSpoiler = (from, to) => Promise.all(reporters.slice(from, to).map((by) => report(by, { reason: 'spoiler' })));
+  const reportSpoiler = (from, to) => Promise.all(
+    reporters.slice(from, to).map((reporter) => report(reporter, { reason: 'spoiler' })),
+  );
 
   await Promise.all([reportSpoiler(0, 2), report(reporters[6])]);
   expect((await readMessage(message)).veiled).toBeUndefined();

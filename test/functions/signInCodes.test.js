@@ -71,7 +71,8 @@ test('a code works for ten minutes, and only for the address it was sent to', as
 
 test('the answer does not tell whether an address has an account', async () => {
   for (const email of [(await seed.member()).email, newAddress()]) {
-    expect(await visitor.call('account-requestCode', { email })).toEqual({ requestId: expect.stringMatching(/^\w{20}$/) });
+    expect(await visitor.call('account-requestCode', { email }))
+      .toEqual({ requestId: expect.stringMatching(/^\w{20}$/) });
   }
 });
 

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const POLL_MS = 25;
 
 // Waits for `check` to stop throwing, and fails with its last error once the time is up.
-const eventually = async (check, timeout = 30_000) => {
+const eventually = async (check, timeout = 20_000) => {
   const deadline = Date.now() + timeout;
   for (;;) {
     try {

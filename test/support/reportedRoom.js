@@ -1,7 +1,7 @@
 import paths from '../../domain/paths.js';
-import connectAs from '../support/connectAs.js';
-import { read, readCase } from '../support/database.js';
-import seed, { seedRoom } from '../support/seed.js';
+import connectAs from './connectAs.js';
+import { read, readCase } from './database.js';
+import seed, { seedRoom } from './seed.js';
 
 // A room with one author's message in it, and other members who can report it.
 const reportedRoom = async (reporterCount = 1) => {

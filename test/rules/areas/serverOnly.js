@@ -5,6 +5,7 @@ import { ADA } from '../support/people.js';
 const COLLECTIONS = [
   'handles',
   'signInCodes',
+  'unfinishedImports',
   'rateLimits',
   'erasedTexts',
   'deletions',
