@@ -5,7 +5,7 @@ import { afterSanction } from '../../domain/sanctions.js';
 import newNotice from '../notifications/newNotice.js';
 import { db } from '../shared/admin.js';
 import { refusal } from '../shared/callable.js';
-import { readAccused, statusFields, statusIn, TALLIES } from './standings.js';
+import { readAccused, TALLIES } from './standings.js';
 
 // A veil outlasts a verdict that upholds the reports without hiding the message: lifting it would show the spoiler.
 const messageChanges = (verdict, { reasons }) => {
@@ -29,7 +29,7 @@ const decideCase = (moderator, { caseId, decisionId, ...verdict }) => db.runTran
   }
 
   const subject = openCase.data();
-  const { standing, message, holder, userId } = await readAccused(transaction, subject, moderator.uid);
+  const { standing, message, userId, status, setStatus } = await readAccused(transaction, subject, moderator.uid);
   const reports = await transaction.get(
     db.collection('reports').where('caseId', '==', caseId).where('state', '==', 'open').select(),
   );
@@ -49,8 +49,7 @@ const decideCase = (moderator, { caseId, decisionId, ...verdict }) => db.runTran
     transaction.update(message.ref, changes);
   }
   if (tally) {
-    const status = afterSanction(statusIn(holder), verdict.sanction, review.reviewedAt.toMillis());
-    transaction.set(holder.ref, statusFields(status), { merge: true });
+    setStatus(afterSanction(status, verdict.sanction, review.reviewedAt.toMillis()));
   }
   if (verdict.sanction === 'warn' && userId) {
     const warning = { userId, reason: mainReason(subject.reasons), roomName: subject.roomName };

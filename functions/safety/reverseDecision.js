@@ -3,7 +3,7 @@ import paths from '../../domain/paths.js';
 import { afterSanction, GOOD_STANDING } from '../../domain/sanctions.js';
 import { db } from '../shared/admin.js';
 import { refusal } from '../shared/callable.js';
-import { readAccused, statusFields, TALLIES } from './standings.js';
+import { readAccused, TALLIES } from './standings.js';
 
 // Text that its author has erased since stays erased.
 const restoreMessage = (transaction, decision, { message }) => transaction.update(message.ref, {
@@ -14,7 +14,7 @@ const restoreMessage = (transaction, decision, { message }) => transaction.updat
 });
 
 // The account's status is worked out again from the sanctions that still stand.
-const liftSanction = async (transaction, decision, { standing, holder }) => {
+const liftSanction = async (transaction, decision, { standing, setStatus }) => {
   const history = await transaction.get(
     db.collection('decisions').where('standingId', '==', standing.id).orderBy('reviewedAt', 'desc'),
   );
@@ -24,7 +24,7 @@ const liftSanction = async (transaction, decision, { standing, holder }) => {
       (soFar, other) => afterSanction(soFar, other.get('sanction'), other.get('reviewedAt').toMillis()),
       GOOD_STANDING,
     );
-  transaction.set(holder.ref, statusFields(status), { merge: true });
+  setStatus(status);
   transaction.set(standing.ref, { [TALLIES[decision.get('sanction')]]: FieldValue.increment(-1) }, { merge: true });
 };
 

@@ -20,8 +20,8 @@ export const statusFields = ({ status, suspendedUntil }) => (
   { status, suspendedUntil: suspendedUntil && Timestamp.fromMillis(suspendedUntil) }
 );
 
-// Reads what a verdict on `subject`, a case or a decision, may change. `holder` is the document that carries the
-// account's status: its profile, or the standing itself while the address has no account.
+// Reads what a verdict on `subject`, a case or a decision, may change. The status is kept on the standing as well
+// as the profile, so it holds however the account ends, even if its credential is deleted behind the app's back.
 export const readAccused = async (transaction, subject, moderatorId) => {
   const [standing, message] = await transaction.getAll(
     db.doc(paths.standing(subject.standingId)),
@@ -32,6 +32,13 @@ export const readAccused = async (transaction, subject, moderatorId) => {
     throw refusal('permission-denied', 'Another moderator has to judge a case about you.', 'own-case');
   }
   const profile = userId && await transaction.get(db.doc(paths.user(userId)));
-  const hasAccount = Boolean(profile?.exists);
-  return { standing, message, holder: hasAccount ? profile : standing, userId: hasAccount ? userId : null };
+  const holders = profile?.exists ? [profile, standing] : [standing];
+
+  return {
+    standing,
+    message,
+    userId: profile?.exists ? userId : null,
+    status: statusIn(holders[0]),
+    setStatus: (status) => holders.forEach(({ ref }) => transaction.set(ref, statusFields(status), { merge: true })),
+  };
 };

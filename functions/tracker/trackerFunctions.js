@@ -1,16 +1,17 @@
 import { z } from 'zod';
 import { idSchema } from '../../domain/ids.js';
-import { memberCallable } from '../shared/callable.js';
+import { signedInCallable } from '../shared/callable.js';
 import { markThrough, undoBatch } from './markBatches.js';
 
 const BATCH = z.strictObject({ showId: idSchema, requestId: idSchema });
 
+// Both check membership themselves, inside their transaction.
 const trackerFunctions = () => ({
-  markThrough: memberCallable(
+  markThrough: signedInCallable(
     { schema: BATCH.extend({ episodeId: idSchema }), memory: '512MiB' },
     (batch, { uid }) => markThrough(uid, batch),
   ),
-  undoBatch: memberCallable({ schema: BATCH, memory: '512MiB' }, (batch, { uid }) => undoBatch(uid, batch)),
+  undoBatch: signedInCallable({ schema: BATCH, memory: '512MiB' }, (batch, { uid }) => undoBatch(uid, batch)),
 });
 
 export default trackerFunctions;

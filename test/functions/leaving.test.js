@@ -104,10 +104,13 @@ test('posts are erased too if the member asks', async () => {
   expect(await textsIn(episodeId)).toEqual(['', '', '']);
 });
 
-test('a suspension outlives deletion, with no trace of the address', async () => {
+test.each([
+  ['the account', deleteAccount],
+  ['the credential alone', ({ uid }) => admin.auth.deleteUser(uid)],
+])('a suspension outlives deleting %s, with no trace of the address', async (_, leave) => {
   const { author, openCase } = await reportedRoom();
   await (await connectModerator()).decide(await openCase(), { sanction: 'suspendForever' });
-  await deleteAccount(author);
+  await leave(author);
 
   expect(await collectionsNaming(author.email)).toEqual([]);
   expect(await read(await rejoin(author))).toMatchObject({ status: 'suspended', suspendedUntil: null });
