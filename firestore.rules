@@ -69,7 +69,7 @@ service cloud.firestore {
     }
 
     function isId(value) {
-      return value.matches('[A-Za-z0-9-]{1,128}');
+      return value.size() <= 128 && value.matches('[A-Za-z0-9-]+');
     }
 
     // Accounts

@@ -24,5 +24,7 @@ export const newPasswordSchema = z.string()
 
 export const handleSchema = z.string().trim()
   .regex(/^\w*$/, 'Use only letters, digits and underscores.')
+  // Firestore keeps names of this form for itself, and a handle is also a document's name.
+  .refine((handle) => !/^__.*__$/.test(handle), "A handle can't both start and end with two underscores.")
   .min(3, 'Use at least 3 characters.')
   .max(MAX_HANDLE_LENGTH, `Use at most ${MAX_HANDLE_LENGTH} characters.`);

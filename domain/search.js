@@ -65,7 +65,7 @@ const MATCHES = [
   ({ phrases }, query) => query.words.every((word) => phrases.some((phrase) => phrase.startsWith(word))),
 ];
 
-const byPopularity = (a, b) => b.rank - a.rank || a.title.localeCompare(b.title);
+export const byPopularity = (a, b) => b.rank - a.rank || a.title.localeCompare(b.title);
 
 // The shows that match, an exact title first and then the popular ones.
 export const rankMatches = (shows, query) => (query.phrase === '' ? [] : shows)

@@ -3,8 +3,10 @@ import { connect } from 'node:net';
 import which from 'which';
 import { HOST } from './project.js';
 
-// Its message is one sentence for the developer, printed without a stack.
-export class SetupError extends Error {}
+// Its message is one sentence for the developer, and is all that a test runner prints of it.
+export class SetupError extends Error {
+  stack = this.message;
+}
 
 export const isListening = (port) => new Promise((resolve) => {
   const socket = connect(port, HOST);

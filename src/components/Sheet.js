@@ -68,7 +68,7 @@ const Sheet = ({ title, onClose, children }) => {
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: bottom + SPACE.gutter }]}
         >
-          <AppText variant="heading" role="heading">{title}</AppText>
+          <AppText variant="question" role="heading">{title}</AppText>
           {children}
         </View>
       </BottomSheetScrollView>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { SECOND } from '../../domain/durations.js';
@@ -9,8 +10,7 @@ import EmptyState from './EmptyState.js';
 const PATIENCE_MS = 15 * SECOND;
 const FADING = [1, 0.7, 0.45, 0.25];
 
-// Stands in for what has not loaded: placeholders, then why it is missing. No wait here lasts for ever.
-const Waiting = ({ what, failure, onRetry, rowHeight = 94 }) => {
+const Attempt = ({ what, failure, onRetry, rowHeight = 94 }) => {
   const { connection } = useStores();
   const connected = useStore(connection, (state) => state.connected);
   const checkLine = useStore(connection, (state) => state.checkLine);
@@ -20,7 +20,7 @@ const Waiting = ({ what, failure, onRetry, rowHeight = 94 }) => {
   if (!connected || failure || overdue) {
     const retry = () => {
       checkLine();
-      onRetry?.();
+      onRetry();
     };
     return (
       <EmptyState
@@ -38,6 +38,16 @@ const Waiting = ({ what, failure, onRetry, rowHeight = 94 }) => {
       ))}
     </View>
   );
+};
+
+// Stands in for what has not loaded: placeholders, then why it is missing. No wait here lasts for ever.
+const Waiting = ({ onRetry, ...props }) => {
+  const [attempt, setAttempt] = useState(0);
+  const retry = () => {
+    setAttempt(attempt + 1);
+    onRetry?.();
+  };
+  return <Attempt key={attempt} onRetry={retry} {...props} />;
 };
 
 const styles = StyleSheet.create({

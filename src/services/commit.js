@@ -1,18 +1,30 @@
-import { doc, runTransaction, Timestamp } from 'firebase/firestore/lite';
+import { doc, runTransaction, Timestamp, writeBatch } from 'firebase/firestore/lite';
 import { timestampParts } from './records.js';
 import { answerOf } from './requests.js';
 
+// Every write goes through Firestore Lite, where it is one request that either lands now or fails.
+// The full SDK would hold a plain write through an outage and send it whenever that ended. It also commits
+// a transaction on the queue that serves its listeners, so one that hangs would freeze every room.
+
+const byPath = (writer, writes) => ({
+  set: (path, fields) => writes.set(doc(writer, path), fields),
+  merge: (path, fields) => writes.set(doc(writer, path), fields, { merge: true }),
+  update: (path, fields) => writes.update(doc(writer, path), fields),
+  remove: (path) => writes.delete(doc(writer, path)),
+});
+
 export const writtenTime = (ms) => new Timestamp(...timestampParts(ms));
 
-// Every write is a transaction with one attempt. A plain write would wait out an outage and land whenever that ended.
-// It goes through Firestore Lite, because the full SDK commits on the one queue that also serves its listeners:
-// there, a commit that hangs would freeze every room and could not be cancelled.
-const commit = (writer, write) => answerOf(runTransaction(writer, async (transaction) => write({
-  read: async (path) => (await transaction.get(doc(writer, path))).data(),
-  set: (path, fields) => transaction.set(doc(writer, path), fields),
-  merge: (path, fields) => transaction.set(doc(writer, path), fields, { merge: true }),
-  update: (path, fields) => transaction.update(doc(writer, path), fields),
-  remove: (path) => transaction.delete(doc(writer, path)),
-}), { maxAttempts: 1 }));
+// Gives `write` what is stored at `path`, or undefined, and commits only if that has not changed meanwhile.
+export const readAndCommit = (writer, path, write) => answerOf(runTransaction(writer, async (transaction) => {
+  const stored = await transaction.get(doc(writer, path));
+  write(stored.data(), byPath(writer, transaction));
+}, { maxAttempts: 1 }));
+
+const commit = async (writer, write) => {
+  const batch = writeBatch(writer);
+  write(byPath(writer, batch));
+  return answerOf(batch.commit());
+};
 
 export default commit;

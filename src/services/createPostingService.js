@@ -51,8 +51,8 @@ const createPostingService = ({ db, writer }, userId) => {
       let slot;
       const written = await commit(writer, ({ set }) => {
         slot = slots.stamp(set, { episodeId, itemId: path.split('/').at(-1) });
-        return set(path, { ...fields, slot });
-      }).catch(nullIfDenied);
+        set(path, { ...fields, slot });
+      }).then(() => true, nullIfDenied);
       if (written || await explainDenial({ episodeId, path, slots, triedSlot: slot })) {
         return;
       }

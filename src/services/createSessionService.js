@@ -1,4 +1,4 @@
-import { onIdTokenChanged, signOut } from 'firebase/auth';
+import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { doc } from 'firebase/firestore';
 import paths from '../../domain/paths.js';
 import { watchRecord, watchSnapshots } from './records.js';
@@ -6,8 +6,9 @@ import { watchRecord, watchSnapshots } from './records.js';
 const toUser = (user) => user && { uid: user.uid, email: user.email, emailVerified: user.emailVerified };
 
 const createSessionService = ({ auth, db }) => ({
-  // Unlike `onAuthStateChanged`, this also speaks when the same user confirms their address.
-  watchUser: (listener) => onIdTokenChanged(auth, (user) => listener(toUser(user))),
+  watchUser: (listener) => onAuthStateChanged(auth, (user) => listener(toUser(user))),
+
+  currentUser: () => toUser(auth.currentUser),
 
   watchProfile: (uid, listener) => watchRecord(doc(db, paths.user(uid)), listener),
 

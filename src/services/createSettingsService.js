@@ -1,7 +1,7 @@
 import { collection, doc, query, where } from 'firebase/firestore';
 import { arrayRemove, arrayUnion, serverTimestamp } from 'firebase/firestore/lite';
 import paths from '../../domain/paths.js';
-import commit from './commit.js';
+import commit, { readAndCommit } from './commit.js';
 import { readRecord, watchRecords } from './records.js';
 
 // Each write names only the fields it changes, so two devices do not undo each other's choices.
@@ -19,9 +19,8 @@ const createSettingsService = ({ db, writer }, userId) => {
     mute: ({ key }) => save({ mutedRooms: arrayUnion(key) }),
     unmute: ({ key }) => save({ mutedRooms: arrayRemove(key) }),
 
-    firstPost: () => commit(writer, async ({ read, merge }) => {
-      const firstPostAt = (await read(path))?.firstPostAt ?? serverTimestamp();
-      merge(path, { userId, firstPostAt, askedPushPermission: true });
+    firstPost: () => readAndCommit(writer, path, (stored, { merge }) => {
+      merge(path, { userId, firstPostAt: stored?.firstPostAt ?? serverTimestamp(), askedPushPermission: true });
     }),
   };
 };

@@ -1,14 +1,14 @@
 import { collection, doc, query, where } from 'firebase/firestore';
 import { arrayRemove, arrayUnion, serverTimestamp } from 'firebase/firestore/lite';
 import paths from '../../domain/paths.js';
-import commit from './commit.js';
+import commit, { readAndCommit } from './commit.js';
 import { readRecord, watchRecords } from './records.js';
 import { callFunction } from './requests.js';
 
 // Every write here can be sent twice with the result of sending it once.
 const createTrackerService = ({ db, writer, functions }, userId) => {
   const mine = (name) => query(collection(db, name), where('userId', '==', userId));
-
+  const markPath = (episodeId) => paths.mark(userId, episodeId);
   const progressWith = (showId, watchedIds) => ({ userId, showId, watchedIds, updatedAt: serverTimestamp() });
 
   return {
@@ -17,7 +17,7 @@ const createTrackerService = ({ db, writer, functions }, userId) => {
 
     readFollow: (showId) => readRecord(doc(db, paths.follow(userId, showId))),
     readProgress: (showId) => readRecord(doc(db, paths.progress(userId, showId))),
-    readMark: (episodeId) => readRecord(doc(db, paths.mark(userId, episodeId))),
+    readMark: (episodeId) => readRecord(doc(db, markPath(episodeId))),
 
     follow: (showId) => commit(writer, ({ set }) => (
       set(paths.follow(userId, showId), { userId, showId, createdAt: serverTimestamp() })
@@ -26,17 +26,17 @@ const createTrackerService = ({ db, writer, functions }, userId) => {
     unfollow: (showId) => commit(writer, ({ remove }) => remove(paths.follow(userId, showId))),
 
     // `onAdding` runs once the mark is known to be new and before it is written, so a lost answer cannot hide that.
-    mark: ({ showId, episodeId }, onAdding) => commit(writer, async ({ read, set, merge }) => {
-      if (!await read(paths.mark(userId, episodeId))) {
+    mark: ({ showId, episodeId }, onAdding) => readAndCommit(writer, markPath(episodeId), (stored, { set, merge }) => {
+      if (!stored) {
         onAdding();
-        set(paths.mark(userId, episodeId), { userId, showId, episodeId, watchedAt: serverTimestamp() });
+        set(markPath(episodeId), { userId, showId, episodeId, watchedAt: serverTimestamp() });
         merge(paths.progress(userId, showId), progressWith(showId, arrayUnion(episodeId)));
       }
     }),
 
-    unmark: ({ showId, episodeId }) => commit(writer, async ({ read, remove, merge }) => {
-      if (await read(paths.mark(userId, episodeId))) {
-        remove(paths.mark(userId, episodeId));
+    unmark: ({ showId, episodeId }) => readAndCommit(writer, markPath(episodeId), (stored, { remove, merge }) => {
+      if (stored) {
+        remove(markPath(episodeId));
         merge(paths.progress(userId, showId), progressWith(showId, arrayRemove(episodeId)));
       }
     }),

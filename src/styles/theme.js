@@ -33,6 +33,7 @@ export const TYPE = {
   brand: { fontFamily: FONTS.extraBold, fontSize: 36, lineHeight: 44 },
   screen: { fontFamily: FONTS.extraBold, fontSize: 27, lineHeight: 35, letterSpacing: -0.5 },
   heading: { fontFamily: FONTS.extraBold, fontSize: 22, lineHeight: 29, letterSpacing: -0.3 },
+  question: { fontFamily: FONTS.extraBold, fontSize: 19, lineHeight: 26, letterSpacing: -0.2 },
   item: { fontFamily: FONTS.extraBold, fontSize: 16, lineHeight: 22 },
   strong: { fontFamily: FONTS.extraBold, fontSize: 15, lineHeight: 21 },
   body: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 22 },

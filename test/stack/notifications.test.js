@@ -7,7 +7,7 @@ import { changeMessage, read, readAll } from '../support/database.js';
 import eventually from '../support/eventually.js';
 import launchApp from '../support/launchApp.js';
 import { closeLater } from '../support/opened.js';
-import seed, { seedChatter, seedRoom } from '../support/seed.js';
+import seed, { seedChatter, seedRoom, times } from '../support/seed.js';
 
 let member;
 let other;
@@ -71,6 +71,19 @@ test('a reply that is hidden, from someone blocked or in a room since unmarked i
   await expectListed(1);
   app.state('tracker').unmark(place.showId, place.episodeId);
   await expectListed(0);
+});
+
+test('a visit to Replies clears the dot, even with more unread than it lists', async () => {
+  await seed.messages(place.episode, times(55, () => ({ author: other, text: 'An answer', replyToId: question.id })));
+  const unread = async () => (await readAll('notices', 'userId', member.uid)).filter((notice) => !notice.read);
+  await eventually(async () => expect(await unread()).toHaveLength(55));
+  const app = await launchApp(member);
+
+  app.state('replies').listLatest();
+  await eventually(() => expect(app.state('replies').replies).toHaveLength(50));
+  app.state('replies').listUnread();
+
+  await eventually(async () => expect(await unread()).toEqual([]));
 });
 
 test('settings and blocks changed offline survive a restart and then reach the server', async () => {

@@ -29,7 +29,7 @@ const ResultCard = ({ show }) => {
         <AppText variant="detail">{facts}</AppText>
       </Touchable>
       {following
-        ? <Note icon="check" iconTone="accent" text="Following" />
+        ? <Note icon="check" iconTone="accent" text="Following" style={styles.following} />
         : <PillButton kind="accent" label="Follow" aria-label={`Follow ${show.title}`} onPress={follow} />}
     </Card>
   );
@@ -38,6 +38,7 @@ const ResultCard = ({ show }) => {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flex: 1, justifyContent: 'center', minHeight: SPACE.touch },
+  following: { flexDirection: 'column', gap: 0 },
 });
 
 export default memo(ResultCard);

@@ -48,7 +48,7 @@ const WelcomeScreen = ({ navigation }) => {
           <Sky stars={STARS} style={styles.sky} />
           <Star size={72} bright />
           <AppText variant="brand" role="heading">Seenroom</AppText>
-          <AppText style={styles.centred}>{'Talk about the episode you just watched.\nNothing past it.'}</AppText>
+          <AppText style={styles.promise}>Talk about the episode you just watched. Nothing past it.</AppText>
         </View>
         {farewell && <Card><AppText role="alert" variant="strong" style={styles.centred}>{farewell}</AppText></Card>}
         <EmailField {...form.field('email')} />
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
   hero: { alignItems: 'center', justifyContent: 'flex-end', gap: 10, paddingTop: 56, paddingBottom: 30 },
   halo: { top: 0, bottom: -20, left: -SPACE.gutter, right: -SPACE.gutter },
   sky: { top: SPACE.inset, bottom: 160, left: 0, right: 10 },
+  promise: { maxWidth: 310, textAlign: 'center' },
   centred: { textAlign: 'center' },
 });
 

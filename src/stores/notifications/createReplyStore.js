@@ -12,6 +12,7 @@ const LATEST = { kind: 'reply', unreadOnly: false, most: 50 };
 const createReplyStore = ({ services, tracker, blocks, rooms, onClose }) => {
   const lookUps = new Map();
   let notices = [];
+  let seenUpTo = 0;
   let stopNotices = () => {};
 
   const publish = () => {
@@ -44,10 +45,12 @@ const createReplyStore = ({ services, tracker, blocks, rooms, onClose }) => {
     publish();
   };
 
-  // A reply counts as read once it is listed on the Replies screen, or if it came while its room was on screen.
+  // A visit to the Replies screen reads all replies so far, even those too old to be listed there.
+  // So does having a reply's room on screen when it comes.
   const markSeen = (scope, arrived) => {
-    const seen = arrived.filter(({ read, episodeId }) => !read && (
-      scope === LATEST || episodeId === rooms.getState().onScreen
+    seenUpTo = scope === LATEST ? arrived[0]?.createdAt : seenUpTo;
+    const seen = arrived.filter(({ read, createdAt, episodeId }) => !read && (
+      createdAt <= seenUpTo || episodeId === rooms.getState().onScreen
     ));
     if (seen.length > 0) {
       services.notices.markRead(seen).catch(() => log.warn('Some replies stay unread for now.'));

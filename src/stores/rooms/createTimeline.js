@@ -92,7 +92,6 @@ const createTimeline = ({ services, episodeId, savedMessages, onArrival, onFailu
 
     setFollowing: (following) => following === get().following || set({ following }),
     loadNewer: () => loadNewer(),
-    reload: openAtNewest,
 
     loadOlder: () => {
       if (get().hasOlder && !get().loadingOlder) {

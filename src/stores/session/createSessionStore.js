@@ -25,6 +25,9 @@ const createSessionStore = (app) => {
     profile: null,
     farewell: null,
 
+    // Auth announces another user, but not that the same one has confirmed their address.
+    refreshUser: () => set({ user: service.currentUser() }),
+
     signOut: (farewell = null) => {
       visit.close();
       set({ farewell });

@@ -25,7 +25,7 @@ const createSignInStore = ({ firebase, session, saved }) => {
   return createStore((set, get) => {
     const keep = (name, value) => {
       set({ [name]: value });
-      return value ? saved.write(name, value) : saved.remove(name);
+      saved.write(name, value);
     };
 
     const createProfile = async (profile) => {
@@ -57,6 +57,7 @@ const createSignInStore = ({ firebase, session, saved }) => {
         redeemed ??= await service.redeemCode({ requestId, email, code, newPassword });
         await service.signInWithToken(redeemed.token);
         saved.remove('codeRequest');
+        session.getState().refreshUser();
       },
 
       // The server is told of a refusal too, so that it deletes the credential. The answer is the same if it cannot be.
