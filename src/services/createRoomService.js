@@ -45,6 +45,8 @@ const createRoomService = ({ db }) => {
       onFailure,
     ),
 
+    readStats: (episodeId) => readRecord(doc(db, paths.roomStats(episodeId))),
+
     // One document at a time: a grouped query would run out of rule look-ups in production.
     watchStats: (episodeId, listener, onFailure) => (
       watchRecord(doc(db, paths.roomStats(episodeId)), listener, onFailure)

@@ -109,11 +109,26 @@ test('a room counts as having new messages only past where the viewer has read',
   const app = await launchApp(member);
   const unread = () => unreadIn(app.state('activity'), place.episodeId);
   app.state('activity').watch(place.episodeId);
-  app.state('activity').markRead(place.episodeId, question.createdAt.toMillis());
+  app.state('activity').markRead(place.episodeId, [{ createdAt: question.createdAt.toMillis() }]);
   await eventually(() => expect(app.state('activity').stats[place.episodeId]?.messageCount).toBe(1));
   expect(unread()).toBe(0);
 
   await seedChatter(place.episode, other, 3);
 
   await eventually(() => expect(unread()).toBe(3));
+});
+
+test('messages read live in a room are not counted as new afterwards', async () => {
+  const app = await launchApp(member);
+  const room = await app.enter(place);
+  await seedChatter(place.episode, other, 4);
+  await eventually(() => expect(room.texts()).toHaveLength(5));
+  app.state('activity').markRead(place.episodeId, room.timeline.getState().messages);
+  room.leave();
+
+  await seedChatter(place.episode, other, 2);
+  app.state('activity').watch(place.episodeId);
+
+  await eventually(() => expect(app.state('activity').stats[place.episodeId].messageCount).toBe(7));
+  await eventually(() => expect(unreadIn(app.state('activity'), place.episodeId)).toBe(2));
 });

@@ -30,9 +30,9 @@ const useRoomRows = (room, viewer) => {
 
   useEffect(() => {
     if (heard && following && inForeground) {
-      activity.getState().markRead(room.episodeId, newestAt);
+      activity.getState().markRead(room.episodeId, messages);
     }
-  }, [activity, room, heard, following, inForeground, newestAt]);
+  }, [activity, room, heard, following, inForeground, messages]);
 
   const rows = useMemo(
     () => arrangeRows({ messages, outgoing, parents, reactions, hasOlder, viewer, unreadSpan }),

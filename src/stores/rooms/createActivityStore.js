@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 const MOST_POSITIONS = 1000;
+const NO_MESSAGES = { messageCount: 0, lastMessageAt: 0 };
 
 // How far the viewer has read in a room: the time of the last message seen, and how many the room had by then.
 const POSITIONS = z.array(z.tuple([z.string(), z.object({ at: z.number(), count: z.number() })]));
@@ -42,7 +43,7 @@ const createActivityStore = ({ services, saved, onClose }) => {
     watch: (episodeId) => {
       const stop = services.rooms.watchStats(
         episodeId,
-        (roomStats) => hearStats(episodeId, roomStats ?? { messageCount: 0 }),
+        (roomStats) => hearStats(episodeId, roomStats ?? NO_MESSAGES),
         () => hearStats(episodeId, undefined),
       );
       listeners.add(stop);
@@ -52,10 +53,19 @@ const createActivityStore = ({ services, saved, onClose }) => {
       };
     },
 
-    markRead: (episodeId, at) => {
-      const position = get().positions.get(episodeId);
-      if (!(position?.at >= at)) {
-        savePosition(episodeId, { at, count: get().stats[episodeId]?.messageCount ?? position?.count ?? 0 });
+    // Inside a room the count is read once. Listening to it there would double the reads of every arriving message.
+    check: (episodeId) => services.rooms.readStats(episodeId).then(
+      (roomStats) => hearStats(episodeId, roomStats ?? NO_MESSAGES),
+      () => hearStats(episodeId, get().stats[episodeId]),
+    ),
+
+    // `messages` end at the room's newest. Those later than the known count are added to it.
+    markRead: (episodeId, messages) => {
+      const at = messages.at(-1)?.createdAt ?? 0;
+      const { messageCount, lastMessageAt } = get().stats[episodeId] ?? NO_MESSAGES;
+      if (!(get().positions.get(episodeId)?.at >= at)) {
+        const uncounted = messages.filter(({ createdAt }) => createdAt > lastMessageAt);
+        savePosition(episodeId, { at, count: messageCount + uncounted.length });
       }
     },
   }));

@@ -1,11 +1,16 @@
 import { createStore } from 'zustand/vanilla';
+import { SECOND } from '../../../domain/durations.js';
 import { failureText } from '../../utils/failures.js';
 import { reactionKey } from './tallyReactions.js';
 import watchReactors from './watchReactors.js';
 
+// Someone else's opposite change can leave a count as it was, so a new count is awaited only this long.
+const RECOUNT_PATIENCE_MS = 4 * SECOND;
+
 // `reactors` is what the server has confirmed. `toggles` are the viewer's taps that it has yet to show in full.
 const createReactions = (context) => {
   const { services, uid, toasts, timeline, savedReactions, onClose } = context;
+  const timers = new Set();
   let sending = Promise.resolve();
 
   const isConfirmed = (key) => store.getState().reactors[key]?.includes(uid) ?? false;
@@ -25,18 +30,17 @@ const createReactions = (context) => {
     ))
     .forEach(([key]) => putToggle(key, null));
 
+  const replaceToggle = (key, toggle, next) => store.getState().toggles[key] === toggle && putToggle(key, next);
+
   const send = async (key, message, toggle) => {
-    const isLatest = () => store.getState().toggles[key] === toggle;
     try {
       await services.posting[toggle.on ? 'addReaction' : 'removeReaction'](message, toggle.emoji);
-      if (isLatest()) {
-        putToggle(key, { ...toggle, written: true });
-      }
+      const written = { ...toggle, written: true };
+      replaceToggle(key, toggle, written);
+      timers.add(setTimeout(() => replaceToggle(key, written, null), RECOUNT_PATIENCE_MS));
     } catch (failure) {
       toasts.getState().show(failureText(failure));
-      if (isLatest()) {
-        putToggle(key, null);
-      }
+      replaceToggle(key, toggle, null);
     }
   };
 
@@ -58,6 +62,7 @@ const createReactions = (context) => {
   watchReactors(context, store);
   onClose(store.subscribe(dropSettled));
   onClose(timeline.subscribe(dropSettled));
+  onClose(() => timers.forEach((timer) => clearTimeout(timer)));
   return store;
 };
 

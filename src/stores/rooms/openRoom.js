@@ -53,11 +53,11 @@ const openRoom = (member, room, { savedRooms, composer }) => {
     }
   };
 
+  member.activity.getState().check(room.episodeId);
   composer.getState().dropAccepted();
   [timeline, blocks].forEach((store) => onClose(store.subscribe(skipBlockedPage)));
   Object.values(stores).forEach((store) => onClose(store.subscribe(saveCopy)));
   onClose(timeline.subscribe(({ messages }) => composer.getState().settle(messages)));
-  onClose(member.activity.getState().watch(room.episodeId));
   onClose(() => health.setState({ closed: true }));
 
   return {
