@@ -6,7 +6,7 @@ const ROOT = path.resolve(import.meta.dirname, '../..');
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
 
 // These are published with JSX or with worklets, which Metro would compile.
-const UNCOMPILED = /node_modules\/(@gorhom|react-native-(reanimated|worklets|gesture-handler|keyboard-controller))\//;
+const UNCOMPILED = /node_modules\/(@gorhom|react-native-(reanimated|worklets|gesture-handler|keyboard|toast))/;
 
 const compile = () => ({
   name: 'jsx-and-worklets',
