@@ -47,12 +47,19 @@ const announceReply = async ({ pushSender }, message) => {
   const reply = { userId, showId: mark.get('showId'), episodeId, messageId: message.id };
   const pushes = pushSender ? await preparePushes(noticeId, reply) : [];
   // Of all the runs for one reply, only the one that creates the notice sends.
-  if (await wins(db.doc(paths.notice(noticeId)).create(newNotice('reply', reply)))) {
-    const results = await Promise.allSettled(pushes.map(async (push) => pushSender.send(push)));
-    results
-      .filter(({ status }) => status === 'rejected')
-      .forEach(({ reason }) => logger.warn('A device could not be reached.', { code: reason?.code }));
+  const notice = db.doc(paths.notice(noticeId));
+  if (!await wins(notice.create(newNotice('reply', reply)))) {
+    return;
   }
+  // An account deleted in the meantime may have had its notices removed before this one was made.
+  if (!(await profile.ref.get()).exists) {
+    await notice.delete();
+    return;
+  }
+  const results = await Promise.allSettled(pushes.map(async (push) => pushSender.send(push)));
+  results
+    .filter(({ status }) => status === 'rejected')
+    .forEach(({ reason }) => logger.warn('A device could not be reached.', { code: reason?.code }));
 };
 
 export default announceReply;

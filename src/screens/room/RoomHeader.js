@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText.js';
@@ -56,4 +56,4 @@ const styles = StyleSheet.create({
   mine: { alignItems: 'center', minHeight: SPACE.touch },
 });
 
-export default memo(RoomHeader);
+export default RoomHeader;

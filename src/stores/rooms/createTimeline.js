@@ -40,10 +40,14 @@ const createTimeline = ({ services, episodeId, savedMessages, onArrival, onFailu
       show(page, filled ? {} : { hasNewer: fillsNow, loadingNewer: false });
       filled ||= fillsNow;
       const { following, messages } = store.getState();
-      if (fillsNow && following) {
-        // After a long absence, the newest page is a shorter way to the end than all that lies between.
-        const farBehind = messages.length - before >= PAGE - 1 && size === LIVE_RUN;
-        return farBehind || messages.length > MOST_LOADED ? openAtNewest() : loadNewer(LIVE_RUN);
+      if (!fillsNow || !following) {
+        return;
+      }
+      // After a long absence, the newest page is a shorter way to the end than all that lies between.
+      if (messages.length - before >= PAGE || messages.length > MOST_LOADED) {
+        openAtNewest();
+      } else {
+        loadNewer(LIVE_RUN);
       }
     });
   };
