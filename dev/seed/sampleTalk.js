@@ -22,6 +22,11 @@ export const CONVERSATIONS = [
     ['late_lark', 'He walked out there in his good shoes. That is how you know he was scared.'],
     ['k_ren', 'And came back in different ones.', { to: 1, reactions: '😮😮😮😮' }],
   ]],
+  ['Harbour Lights', 'S2E2', [
+    ['old_salt', 'Eleven passengers out and ten back, and nobody on that ferry can count.', { reactions: '😂😂😂😂' }],
+    ['night_owl', 'The ferryman can.', { to: 0, reactions: '😮😮' }],
+  ]],
+  ['Harbour Lights', 'S2E1', [['late_lark', 'A year away and the theme tune still makes me put my phone down.']]],
   ['Harbour Lights', 'S2E5', [
     ['k_ren', 'NEVER. EMPTY. I would like that on a plaque.', { reactions: '😂😂😂😂😂🔥' }],
     ['tidepool', 'Fine, you get the plaque. But who was bringing him the groceries?', { to: 0 }],

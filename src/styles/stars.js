@@ -22,5 +22,8 @@ export const starOf = (userId, episodeId) => {
   };
 };
 
-// A sky that stands for nobody, for decoration.
-export const scatterStars = (seed, count) => Array.from({ length: count }, (_, index) => starOf(index, seed));
+// A sky that stands for nobody, for decoration. Each star keeps to a strip of its own, so they do not clump.
+export const scatterStars = (seed, count) => Array.from({ length: count }, (_, index) => {
+  const star = starOf(index, seed);
+  return { ...star, x: (index + star.x / 2) / count };
+});
