@@ -1,9 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import { onResume } from '../createConnectionStore.js';
+import { SECOND } from '../../../domain/durations.js';
 import createFeed from '../createFeed.js';
 
 const QUEUE_PAGE = 30;
 const DETAIL_PAGE = 20;
+const CLAIM_RETRY_MS = 5 * SECOND;
 
 const createModerationStore = ({ services: { moderation: service }, session, connection, uid, onClose }) => {
   let queue = null;
@@ -47,7 +48,11 @@ const createModerationStore = ({ services: { moderation: service }, session, con
 
   followRole();
   onClose(session.subscribe((now, before) => now.profile !== before.profile && followRole()));
-  onClose(onResume(connection, followRole));
+  const retry = setInterval(
+    () => hasRole() && !store.getState().isModerator && connection.getState().connected && followRole(),
+    CLAIM_RETRY_MS,
+  );
+  onClose(() => clearInterval(retry));
   return store;
 };
 
