@@ -4,7 +4,7 @@ import { collection, getDocsFromServer } from 'firebase/firestore';
 import paths from '../../domain/paths.js';
 import createPostingService from '../../src/services/createPostingService.js';
 import connectAs from '../support/connectAs.js';
-import { markedIds, pushesTo, read, readAll, readMessage, textsIn } from '../support/database.js';
+import { awaitNotices, markedIds, pushesTo, read, readMessage, textsIn } from '../support/database.js';
 import seed, { seedRoom } from '../support/seed.js';
 import * as steps from './support/steps.js';
 import test from './support/test.js';
@@ -139,7 +139,7 @@ test('acceptance 10: no push arrives during an 8 h pause; after Resume one does'
   await expect(phone.text(/^Paused until (today|tomorrow), \d/)).toBeVisible();
   await pausedOnServer().toBe(true);
   await steps.replyTo(replier, 'A question', 'While paused');
-  await expect.poll(() => readAll('notices', 'userId', member.uid)).toHaveLength(1);
+  await awaitNotices(member, 1);
 
   await phone.tap('Resume');
   await pausedOnServer().toBe(false);

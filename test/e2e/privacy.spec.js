@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { HOST } from '../../dev/emulators/project.js';
 import { TEST_PORTS } from '../../dev/emulators/testEmulators.js';
-import { mailsTo, readAll } from '../support/database.js';
+import { awaitNotices, mailsTo, readAll } from '../support/database.js';
 import seed, { seedChatter, seedRoom } from '../support/seed.js';
 import { postAndAllowPushes, replyTo, report } from './support/steps.js';
 import test from './support/test.js';
@@ -36,6 +36,7 @@ test('a reply puts a dot on My Shows, and Replies opens the room at it', async (
   const [question] = await seed.messages(episode, [{ author: member, text: 'A question' }]);
   await seed.messages(episode, [{ author: other, text: 'An answer', replyToId: question.id }]);
   await seedChatter(episode, other, 60);
+  await awaitNotices(member, 1);
   const phone = await phoneOf(member);
 
   await phone.tap('Replies, unread', /An answer$/);

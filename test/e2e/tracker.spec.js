@@ -10,6 +10,7 @@ test('titles and counts show only once watched, and one title can be revealed on
   const { show, members: [member] } = await seedRoom(1);
   const phone = await phoneOf(member);
   await phone.tap(THE_SHOW);
+  await expect(phone.button('S1E1, Chapter 1, watched, 0 messages')).toBeVisible();
   await Promise.all(show.episodes.slice(0, 2).map((episode) => seedChatter(episode, member, 2)));
 
   await expect(phone.button('S1E1, Chapter 1, watched, 2 messages')).toBeVisible();

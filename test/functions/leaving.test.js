@@ -4,7 +4,7 @@ import finishDeletion from '../../functions/account/finishDeletion.js';
 import createMemberServices from '../../src/services/createMemberServices.js';
 import admin from '../support/admin.js';
 import connectAs from '../support/connectAs.js';
-import { mailsTo, markedIds, read, readAll, readMessage, textsIn } from '../support/database.js';
+import { awaitNotices, mailsTo, markedIds, read, readAll, readMessage, textsIn } from '../support/database.js';
 import dumpDatabase from '../support/dumpDatabase.js';
 import eventually from '../support/eventually.js';
 import reportedRoom, { connectModerator } from '../support/reportedRoom.js';
@@ -50,7 +50,7 @@ test('after a deletion only moderation evidence names the id, and nothing the ad
   const client = await connectAs(author);
   const { posting, tracker, account } = createMemberServices(client, author.uid);
   const [reply] = await seed.messages(episode, [{ author: other, text: 'A reply', replyToId: message.id }]);
-  await eventually(async () => expect(await readAll('notices', 'userId', author.uid)).toHaveLength(1));
+  await awaitNotices(author, 1);
   await Promise.all([
     posting.post({ id: 'm1', episodeId, text: 'Hi', replyToId: null, authorHandle: author.handle, authorAhead: false }),
     posting.addReaction({ ...reply, createdAt: reply.createdAt.toMillis() }, '🔥'),

@@ -1,6 +1,7 @@
 import { PROJECT_ID } from '../../dev/emulators/project.js';
 import paths from '../../domain/paths.js';
 import admin from '../support/admin.js';
+import eventually from '../support/eventually.js';
 import seed from '../support/seed.js';
 import npmRun from './support/npmRun.js';
 
@@ -15,7 +16,9 @@ test('grant makes a moderator of a handle in any letter case, and changes nothin
   expect(await runRole('grant', member.handle.toUpperCase())).toEqual(
     { exitCode: 0, stdout: `${member.handle} is now a moderator.\n`, stderr: '' },
   );
-  expect(await profileOf(member)).toEqual({ ...before, role: 'moderator' });
+  await eventually(async () => {
+    expect(await profileOf(member)).toEqual({ ...before, role: 'moderator', claimedRole: 'moderator' });
+  });
 });
 
 test('revoke makes a viewer again, and says so when there is nothing to do', async () => {

@@ -76,8 +76,8 @@ test('a connection that hangs: the send gives up, the app says so, and it recove
   expect(composer().draft.text).toBe('Hello');
   await expectConnected(false);
 
-  firestore.mend();
   await seedChatter(place.episode, member, 1);
+  firestore.mend();
 
   await eventually(() => expect(room.texts()).toEqual(['Message 0']));
   await expectConnected(true);

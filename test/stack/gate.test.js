@@ -1,7 +1,7 @@
 import paths from '../../domain/paths.js';
 import { isRoomOpen } from '../../src/stores/tracker/trackShow.js';
 import admin from '../support/admin.js';
-import { markedIds } from '../support/database.js';
+import { awaitNotices, markedIds } from '../support/database.js';
 import eventually from '../support/eventually.js';
 import launchApp from '../support/launchApp.js';
 import seed, { seedRoom } from '../support/seed.js';
@@ -21,6 +21,7 @@ beforeEach(async () => {
   ({ members: [member], ...place } = await seedRoom(1));
   const [question] = await seed.messages(place.episode, [{ author: member, text: 'Is it a SPOILER?' }]);
   await seed.messages(place.episode, [{ author: await seed.member(), text: 'A SPOILER', replyToId: question.id }]);
+  await awaitNotices(member, 1);
   app = await launchApp(member);
   await eventually(() => expect(app.state('replies').replies).toHaveLength(1));
   room = await app.enter(place);
@@ -77,4 +78,4 @@ test('100 quick rounds of unmarking and marking leave the app working', async ()
   await room.say('Still here');
   await eventually(() => expect(room.texts()).toContain('Still here'));
   expect(await markedIds(member)).toEqual([place.episodeId]);
-}, 120_000);
+});

@@ -59,4 +59,4 @@ test("nobody gets a room's text without its mark, and every accepted post arrive
   await fc.assert(property.afterEach(closeOpened), { seed: 20270108, numRuns: 4, endOnFailure: true, unbiased: true });
 
   expect(posts).toBeGreaterThan(20);
-}, 120_000);
+});

@@ -3,7 +3,7 @@ import paths from '../../domain/paths.js';
 import { unreadIn } from '../../src/stores/rooms/createActivityStore.js';
 import createFaultProxy from '../support/createFaultProxy.js';
 import createTestPlatform from '../support/createTestPlatform.js';
-import { changeMessage, read, readAll } from '../support/database.js';
+import { awaitNotices, awaitRoomCount, changeMessage, read, readAll } from '../support/database.js';
 import eventually from '../support/eventually.js';
 import launchApp from '../support/launchApp.js';
 import { closeLater } from '../support/opened.js';
@@ -24,6 +24,7 @@ const reply = async (author = other) => (
 beforeEach(async () => {
   ({ members: [member, other], ...place } = await seedRoom(2));
   [question] = await seedChatter(place.episode, member, 1);
+  await awaitRoomCount(place.episodeId, 1);
   platform = createTestPlatform();
   platform.pushChannel.system.setState({ permission: 'granted' });
 });
@@ -61,6 +62,7 @@ test("after a sign-out while offline, the last account's pushes still arrive and
 test('a reply that is hidden, from someone blocked or in a room since unmarked is not listed', async () => {
   const third = await seed.member();
   const [toHide] = [await reply(), await reply(third), await reply()];
+  await awaitNotices(member, 3);
   const app = await launchApp(member);
   const expectListed = (count) => eventually(() => expect(app.state('replies').replies).toHaveLength(count));
   await expectListed(3);
@@ -76,11 +78,12 @@ test('a reply that is hidden, from someone blocked or in a room since unmarked i
 test('a visit to Replies clears the dot, even with more unread than it lists', async () => {
   await seed.messages(place.episode, times(55, () => ({ author: other, text: 'An answer', replyToId: question.id })));
   const unread = async () => (await readAll('notices', 'userId', member.uid)).filter((notice) => !notice.read);
-  await eventually(async () => expect(await unread()).toHaveLength(55));
+  await awaitNotices(member, 55);
   const app = await launchApp(member);
 
   app.state('replies').listLatest();
   await eventually(() => expect(app.state('replies').replies).toHaveLength(50));
+  await eventually(async () => expect(await unread()).toHaveLength(5));
   app.state('replies').listUnread();
 
   await eventually(async () => expect(await unread()).toEqual([]));
@@ -127,6 +130,7 @@ test('messages read live in a room are not counted as new afterwards', async () 
   room.leave();
 
   await seedChatter(place.episode, other, 2);
+  await awaitRoomCount(place.episodeId, 7);
   app.state('activity').watch(place.episodeId);
 
   await eventually(() => expect(app.state('activity').stats[place.episodeId].messageCount).toBe(7));

@@ -59,8 +59,8 @@ test('with 100 people blocked, their reactions are never counted and their messa
   ]);
   await seed.reactions([friend, pests[0], pests[50], pests[99]].map((by) => ({ member: by, message, emoji: '😂' })));
   await seed.blocks(member, pests.slice(0, 99));
-  const live = await join(member, place);
   await eventually(async () => expect((await readMessage(message)).reactionCounts).toEqual({ '😂': 4 }));
+  const live = await join(member, place);
   await eventually(() => expect(live.tallies()).toMatchObject([{ count: 2 }]));
   expect(live.app.platform.storage.dump()).toContain('Unwelcome');
 

@@ -40,11 +40,13 @@ test('a room opens on its newest 50, and older pages join exactly, even within o
 
 test('messages that are far behind the newest still follow hiding, erasing and reactions', async () => {
   const messages = await post(0, 60);
-  const room = await (await launchApp(reader)).enter(place);
+  const app = await launchApp(reader);
+  const room = await app.enter(place);
   await loadAll(room, 'Older');
   for (let from = 60; from < 300; from += 20) {
     await post(from, from + 20);
     await expectTexts(room, numbered(0, from + 20));
+    await app.listening();
   }
 
   await changeMessage(messages[0], { hidden: true, text: '' });

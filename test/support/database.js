@@ -1,7 +1,9 @@
+import assert from 'node:assert/strict';
 import { MAILBOX, PUSHES } from '../../dev/emulators/project.js';
 import { joinIds } from '../../domain/ids.js';
 import paths from '../../domain/paths.js';
 import admin from './admin.js';
+import eventually from './eventually.js';
 
 const { db, deliveries } = admin;
 
@@ -32,6 +34,15 @@ export const textsIn = async (episodeId) => (
 export const markedIds = async ({ uid }) => (
   (await readAll('watchMarks', 'userId', uid)).map(({ episodeId }) => episodeId).sort()
 );
+
+// A listener that starts during a write can stall on the emulator, so tests let these triggers finish first.
+export const awaitNotices = ({ uid }, count) => eventually(async () => {
+  assert.equal((await readAll('notices', 'userId', uid)).length, count);
+});
+
+export const awaitRoomCount = (episodeId, count) => eventually(async () => {
+  assert.equal((await read(paths.roomStats(episodeId)))?.messageCount, count);
+});
 
 export const mailsTo = (email) => sentTo(MAILBOX, 'to', email);
 

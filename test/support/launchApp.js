@@ -29,6 +29,8 @@ const launchApp = async (member, { platform = createTestPlatform(), ports } = {}
   });
   const stores = () => ({ ...app.stores, ...app.stores.session.getState().stores });
   const state = (name) => stores()[name].getState();
+  // A read answers after all earlier listeners have, which keeps a test's next write from overlapping their start.
+  const listening = async () => state('connection').connected && state('tracker').readWatchedAt('any').catch(() => {});
 
   await eventually(() => assert.notEqual(state('session').stage, 'starting'));
   return {
@@ -37,6 +39,7 @@ const launchApp = async (member, { platform = createTestPlatform(), ports } = {}
     stores,
     state,
     kill,
+    listening,
     setOnline: platform.connectivity.set,
 
     relaunch: async () => {
@@ -48,13 +51,14 @@ const launchApp = async (member, { platform = createTestPlatform(), ports } = {}
     synced: () => eventually(() => {
       assert.ok(state('tracker').loaded && state('settings').loaded && state('blocks').ready);
       assert.equal(state('account').countUnsynced(), 0);
-    }),
+    }).then(listening),
 
     // Waits for the room to open and, where there is a connection, for the server's first page.
     enter: async (place) => {
       await eventually(() => assert.ok(isRoomOpen(state('tracker'), place), 'The room is locked.'));
       const room = state('rooms').enter(place);
       await eventually(() => assert.ok(room.timeline.getState().heard || !state('connection').connected));
+      await listening();
       return {
         ...room,
         leave: () => state('rooms').leave(room),

@@ -22,6 +22,7 @@ const test = base.extend({
   inRoom: ({ phoneOf }, provide) => provide(async (member, options) => {
     const phone = await phoneOf(member, options);
     await phone.openRoom('S\\d+E\\d+');
+    await phone.page.getByRole('article').or(phone.text("It's quiet in here")).first().waitFor();
     return phone;
   }),
 });
