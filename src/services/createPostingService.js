@@ -1,4 +1,3 @@
-import { doc } from 'firebase/firestore';
 import { serverTimestamp } from 'firebase/firestore/lite';
 import { ERASED, POSTS_PER_MINUTE, REACTIONS_PER_MINUTE } from '../../domain/messages.js';
 import paths from '../../domain/paths.js';
@@ -6,7 +5,7 @@ import { isSuspended } from '../../domain/sanctions.js';
 import { Refusal } from '../utils/failures.js';
 import commit, { writtenTime } from './commit.js';
 import createSlots from './createSlots.js';
-import { readRecord } from './records.js';
+import { fetchRecord } from './records.js';
 
 // Another device can take the free slot between our look and our write, though hardly this often in a row.
 const ATTEMPTS = 4;
@@ -18,17 +17,17 @@ const nullIfDenied = (failure) => {
   return null;
 };
 
-const createPostingService = ({ db, writer }, userId) => {
-  const postSlots = createSlots(db, paths.postSlots(userId), POSTS_PER_MINUTE);
-  const reactionSlots = createSlots(db, paths.reactionSlots(userId), REACTIONS_PER_MINUTE);
+const createPostingService = ({ writer }, userId) => {
+  const postSlots = createSlots(writer, paths.postSlots(userId), POSTS_PER_MINUTE);
+  const reactionSlots = createSlots(writer, paths.reactionSlots(userId), REACTIONS_PER_MINUTE);
 
   // Rules only ever say "permission denied", so the reason is worked out from what they looked at.
   // Resolves to true if the item is there from an earlier attempt, and to false if another slot is worth a try.
   const explainDenial = async ({ episodeId, path, slots, triedSlot }) => {
     const [item, mark, profile, hasOlderSlot] = await Promise.all([
-      readRecord(doc(db, path)).catch(nullIfDenied),
-      readRecord(doc(db, paths.mark(userId, episodeId))),
-      readRecord(doc(db, paths.user(userId))),
+      fetchRecord(writer, path).catch(nullIfDenied),
+      fetchRecord(writer, paths.mark(userId, episodeId)),
+      fetchRecord(writer, paths.user(userId)),
       slots.findOlderThan(triedSlot),
     ]);
     if (item) {

@@ -1,10 +1,9 @@
-import { collection } from 'firebase/firestore';
 import { serverTimestamp } from 'firebase/firestore/lite';
-import { readRecords } from './records.js';
+import { fetchRecords } from './records.js';
 
 // The rules let each slot be stamped once a minute, and take a post or reaction only with a fresh stamp.
 // Slots are used in turn and read only after a refusal, so the usual write needs no read and no trust in the clock.
-const createSlots = (db, path, count) => {
+const createSlots = (writer, path, count) => {
   const first = Math.floor(Math.random() * count);
   const longestUnusedFirst = Array.from({ length: count }, (_, index) => String((first + index) % count));
 
@@ -18,7 +17,7 @@ const createSlots = (db, path, count) => {
 
     // Learns what the member's other devices have used. True if the next slot stands a better chance than `refused`.
     findOlderThan: async (refused) => {
-      const stamps = await readRecords(collection(db, path));
+      const stamps = await fetchRecords(writer, path);
       const stampedAt = (slot) => stamps.find(({ id }) => id === slot)?.at ?? 0;
       longestUnusedFirst.sort((a, b) => stampedAt(a) - stampedAt(b));
       const oldest = stampedAt(longestUnusedFirst[0]);

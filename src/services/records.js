@@ -1,4 +1,5 @@
 import { getDocFromServer, getDocsFromServer, onSnapshot, Timestamp } from 'firebase/firestore';
+import { collection, doc as liteDoc, getDoc, getDocs } from 'firebase/firestore/lite';
 import log from '../utils/log.js';
 import { answerOf, toFailure } from './requests.js';
 
@@ -7,7 +8,7 @@ import { answerOf, toFailure } from './requests.js';
 
 const WITH_METADATA = { includeMetadataChanges: true };
 
-const toPlain = (value) => (value instanceof Timestamp ? value.toMillis() : value);
+const toPlain = (value) => value?.toMillis?.() ?? value;
 
 const logFailure = (failure) => log.warn(`A listener ended: ${failure.reason ?? failure.cause?.code}`);
 
@@ -27,6 +28,13 @@ const toRecord = (snapshot) => {
 export const readRecord = async (ref) => toRecord(await answerOf(getDocFromServer(ref)));
 
 export const readRecords = async (query) => (await answerOf(getDocsFromServer(query))).docs.map(toRecord);
+
+// These two ask by the way that writes go, so they answer even while the listeners' stream is down or behind.
+export const fetchRecord = async (writer, path) => toRecord(await answerOf(getDoc(liteDoc(writer, path))));
+
+export const fetchRecords = async (writer, path) => (
+  (await answerOf(getDocs(collection(writer, path)))).docs.map(toRecord)
+);
 
 export const watchSnapshots = (source, listener, onFailure = logFailure) => (
   onSnapshot(source, WITH_METADATA, listener, (error) => onFailure(toFailure(error)))
