@@ -2,9 +2,11 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 
 const CONFLICTS = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.NOT_FOUND, GrpcStatus.FAILED_PRECONDITION];
 
+export const isConflict = (error) => CONFLICTS.includes(error?.code);
+
 // False when a write with a precondition found that someone else had got there first.
 export const wins = (write) => write.then(() => true, (error) => {
-  if (!CONFLICTS.includes(error.code)) {
+  if (!isConflict(error)) {
     throw error;
   }
   return false;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import mapBy from '../utils/mapBy.js';
+import mapBy from '../../domain/mapBy.js';
 
 // The member's records in one collection as the server last confirmed them, saved on the phone and keyed by `key`.
 const createMirror = ({ saved, onClose }, { name, schema, key, watch, read, onChange }) => {

@@ -33,5 +33,3 @@ export const guideEntry = ({ id, season, number, title, airDate }, { retired }) 
 );
 
 export const isStoredAs = (entry, stored) => Object.keys(entry).every((field) => entry[field] === stored?.[field]);
-
-export const byId = (episodes) => new Map(episodes.map((episode) => [episode.id, episode]));

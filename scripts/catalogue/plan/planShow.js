@@ -1,11 +1,12 @@
 import countOf from '../../../domain/countOf.js';
 import { EPISODES_PER_GUIDE_PAGE } from '../../../domain/episodes.js';
 import inChunks from '../../../domain/inChunks.js';
+import mapBy from '../../../domain/mapBy.js';
 import { searchKeysOf } from '../../../domain/search.js';
 import digestOf from '../digestOf.js';
 import { Fault } from '../faults.js';
 import { MAX_EPISODES_PER_SHOW, MAX_GUIDE_PAGE_BYTES } from '../limits.js';
-import { byId, guideEntry, inGuideOrder, isStoredAs, seasonCountOf } from './guide.js';
+import { guideEntry, inGuideOrder, isStoredAs, seasonCountOf } from './guide.js';
 import refuseHandovers from './refuseHandovers.js';
 import refuseRemovals from './refuseRemovals.js';
 
@@ -45,8 +46,8 @@ const planShow = (show, stored, { allowRemovals = false } = {}) => {
   if (stored && !allowRemovals) {
     refuseRemovals(show, stored);
   }
-  const known = byId(stored?.episodes ?? []);
-  const episodes = mergeEpisodes(byId(show.episodes), known);
+  const known = mapBy(stored?.episodes ?? [], 'id');
+  const episodes = mergeEpisodes(mapBy(show.episodes, 'id'), known);
   const pages = inChunks(episodes, EPISODES_PER_GUIDE_PAGE);
   refuseOversize(show, pages);
 

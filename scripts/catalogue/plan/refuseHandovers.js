@@ -1,9 +1,9 @@
 import { episodeCode } from '../../../domain/episodes.js';
+import mapBy from '../../../domain/mapBy.js';
 import { quoted } from '../../operator/terminal.js';
 import { Fault } from '../faults.js';
 import { episodePartOf, isSpreadsheetId } from '../spreadsheetIds.js';
 import { hasRealTitle, titleKey } from '../titles.js';
-import { byId } from './guide.js';
 
 const SHOW_FIELDS = ['title', 'year', 'network'];
 
@@ -17,7 +17,7 @@ const differ = (a, b) => Boolean(a && b) && titleKey(String(a)) !== titleKey(Str
 
 // Two shows can have one title and year, and two spreadsheets can both count their shows from 1.
 const refuseAnotherShow = (show, stored) => {
-  const listed = byId(show.episodes);
+  const listed = mapBy(show.episodes, 'id');
   const known = stored.episodes.filter((episode) => hasRealTitle(episode) && listed.has(episode.id));
   const retitled = known.filter((episode) => !keepsTitle(episode, listed));
   const [field, secondField] = SHOW_FIELDS.filter((name) => differ(show[name], stored[name]));
@@ -33,7 +33,7 @@ const refuseAnotherShow = (show, stored) => {
 
 // A title has moved when it left one id and arrived at another. One that a show merely uses twice has not.
 const refuseMovedTitles = (show, stored) => {
-  const [listed, known] = [byId(show.episodes), byId(stored.episodes)];
+  const [listed, known] = [mapBy(show.episodes, 'id'), mapBy(stored.episodes, 'id')];
   const departures = new Map(stored.episodes
     .filter((episode) => !keepsTitle(episode, listed))
     .map((episode) => [titleKey(episode.title), episode]));
@@ -53,7 +53,7 @@ const refuseMovedTitles = (show, stored) => {
 };
 
 const refuseInheritedRooms = (show, stored) => {
-  const retired = byId(stored.episodes.filter((episode) => episode.retired && hasRealTitle(episode)));
+  const retired = mapBy(stored.episodes.filter((episode) => episode.retired && hasRealTitle(episode)), 'id');
   const heir = show.episodes.find((episode) => (
     lacksId(episode) && retired.has(episode.id) && !keepsTitle(episode, retired)
   ));

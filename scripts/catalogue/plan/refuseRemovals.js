@@ -1,9 +1,9 @@
 import countOf from '../../../domain/countOf.js';
 import { episodeCode } from '../../../domain/episodes.js';
+import mapBy from '../../../domain/mapBy.js';
 import { Fault } from '../faults.js';
 import { episodePartOf, isSpreadsheetId } from '../spreadsheetIds.js';
 import { titleKey } from '../titles.js';
-import { byId } from './guide.js';
 
 const labelOf = (episode) => `${episodeCode(episode)} ${titleKey(episode.title)}`;
 
@@ -21,7 +21,7 @@ const refuseChangedIds = (added, vanished) => {
 
 // Throws a fault for removals that are more often a mistake in the file than a real change.
 const refuseRemovals = (show, stored) => {
-  const [listed, known] = [byId(show.episodes), byId(stored.episodes)];
+  const [listed, known] = [mapBy(show.episodes, 'id'), mapBy(stored.episodes, 'id')];
   const current = stored.episodes.filter(({ retired }) => !retired);
   const vanished = current.filter(({ id }) => !listed.has(id));
 

@@ -1,7 +1,7 @@
+import mapBy from '../../../domain/mapBy.js';
 import episodeCountOf from '../episodeCountOf.js';
 import { caughtFaults } from '../faults.js';
 import episodeWrites from '../plan/episodeWrites.js';
-import { byId } from '../plan/guide.js';
 import planShow from '../plan/planShow.js';
 import { EPISODES_PER_COMMIT } from './commits.js';
 import createCatalogueReader from './createCatalogueReader.js';
@@ -29,8 +29,8 @@ const inLoads = (shows) => {
 // Resolves to an outcome for each show: `{ title, status, tally }`, or `{ title, status: 'stopped', faults }`.
 const importShows = async (database, shows, { allowRemovals, progress } = {}) => {
   const reader = createCatalogueReader(database);
-  const storedShows = byId(await reader.shows(shows.map(({ id }) => id)));
-  const markers = byId(await reader.unfinishedImports());
+  const storedShows = mapBy(await reader.shows(shows.map(({ id }) => id)), 'id');
+  const markers = mapBy(await reader.unfinishedImports(), 'id');
   const outcomes = new Map();
   const stop = (showId, faults) => outcomes.set(showId, { status: 'stopped', faults });
 

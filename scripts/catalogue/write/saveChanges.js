@@ -1,15 +1,13 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { episodeCode } from '../../../domain/episodes.js';
+import mapBy from '../../../domain/mapBy.js';
+import { isConflict } from '../../../functions/shared/conflicts.js';
 import { caughtFaults, Fault } from '../faults.js';
-import { byId } from '../plan/guide.js';
 import { commitAtOnce, commitInSteps, EPISODES_PER_COMMIT } from './commits.js';
 import createCatalogueReader from './createCatalogueReader.js';
 
-const CONFLICTS = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
-
 // Resolves to false if Firestore did not hold what the commit expected.
 const lands = (commit) => commit.then(() => true, (error) => {
-  if (CONFLICTS.includes(error.cause?.code)) {
+  if (isConflict(error.cause)) {
     return false;
   }
   throw error;
@@ -17,8 +15,8 @@ const lands = (commit) => commit.then(() => true, (error) => {
 
 // Checks `isNew` against Firestore, and throws a fault if another show has one of the ids.
 const verifiedWrites = async (database, { plan, writes }) => {
-  const added = byId(writes.filter(({ isNew }) => isNew).map(({ entry }) => entry));
-  const existing = byId(await createCatalogueReader(database).ownersOf([...added.keys()]));
+  const added = mapBy(writes.filter(({ isNew }) => isNew).map(({ entry }) => entry), 'id');
+  const existing = mapBy(await createCatalogueReader(database).ownersOf([...added.keys()]), 'id');
   const taken = [...existing.values()].find(({ showId }) => showId !== plan.id);
   if (taken) {
     throw new Fault(

@@ -1,7 +1,7 @@
 import { endOfDay } from 'date-fns/endOfDay';
+import mapBy from '../../../domain/mapBy.js';
 import { hasText } from '../../../domain/messages.js';
 import tallyReactions from '../../stores/rooms/tallyReactions.js';
-import mapBy from '../../utils/mapBy.js';
 import messageVeil from '../../utils/messageVeil.js';
 import { authorName } from '../../utils/wording.js';
 

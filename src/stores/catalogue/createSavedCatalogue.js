@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import mapBy from '../../../domain/mapBy.js';
 
 // These bounds count only shows that the viewer does not track. Tracked ones are always kept.
 const OTHER_SHOWS = 2000;
@@ -27,7 +28,7 @@ const GUIDE = z.object({
 
 // The part of the catalogue that the phone holds. Shows are kept in the order they were last seen.
 const createSavedCatalogue = (saved, isTracked) => {
-  const shows = new Map((saved.read('shows', z.array(SHOW)) ?? []).map((show) => [show.id, show]));
+  const shows = mapBy(saved.read('shows', z.array(SHOW)) ?? [], 'id');
   const guides = new Map();
 
   const surplus = (showIds, most) => showIds.filter((showId) => !isTracked(showId)).slice(0, -most);

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { IDS_PER_QUERY } from '../../../domain/ids.js';
 import inChunks from '../../../domain/inChunks.js';
-import mapBy from '../../utils/mapBy.js';
+import mapBy from '../../../domain/mapBy.js';
 
 // The messages that replies quote from outside the loaded stretch. They are live too, so a quote follows hiding.
 const createQuotes = ({ services, episodeId, timeline, composer, savedParents, onFailure, onClose }) => {

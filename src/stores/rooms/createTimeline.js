@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import mapBy from '../../utils/mapBy.js';
+import mapBy from '../../../domain/mapBy.js';
 import createLifetime from '../createLifetime.js';
 
 export const PAGE = 50;
