@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import log from '../../utils/log.js';
 
 const MOST_POSITIONS = 1000;
 const NO_MESSAGES = { messageCount: 0, lastMessageAt: 0 };
@@ -56,7 +57,7 @@ const createActivityStore = ({ services, saved, onClose }) => {
     // Inside a room the count is read once. Listening to it there would double the reads of every arriving message.
     check: (episodeId) => services.rooms.readStats(episodeId).then(
       (roomStats) => hearStats(episodeId, roomStats ?? NO_MESSAGES),
-      () => hearStats(episodeId, get().stats[episodeId]),
+      () => log.warn("A room's count stays as it was last heard."),
     ),
 
     // `messages` end at the room's newest. Those later than the known count are added to it.

@@ -6,6 +6,9 @@ import createQuotes from './createQuotes.js';
 import createReactions from './createReactions.js';
 import createTimeline, { PAGE } from './createTimeline.js';
 
+// Scrolling, loading and taps change these stores too, and none of that is saved.
+const SAVED_FIELDS = ['messages', 'parents', 'reactors', 'knownFrom'];
+
 // The newest page, with the messages that it quotes and the reactions that its counts depend on.
 const copyOf = ({ timeline, quotes, reactions }) => {
   const { messages: loaded } = timeline.getState();
@@ -38,9 +41,9 @@ const openRoom = (member, room, { savedRooms, composer }) => {
   const reactions = createReactions({ ...context, timeline, savedReactions: copy.reactions });
   const stores = { timeline, quotes, reactions };
 
-  const saveCopy = () => {
+  const saveCopy = (now, before) => {
     const { heard, hasNewer } = timeline.getState();
-    if (heard && !hasNewer) {
+    if (heard && !hasNewer && SAVED_FIELDS.some((field) => now[field] !== before[field])) {
       savedRooms.writeCopy(room, copyOf(stores), blocks.getState().blocked);
     }
   };
